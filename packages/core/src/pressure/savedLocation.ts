@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const savedLocationSchema = z.object({ lat: z.number(), lon: z.number() });

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const storedSubscriptionSchema = z.object({ proExpires: z.number() });
