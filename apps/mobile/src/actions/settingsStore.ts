@@ -1,0 +1,34 @@
+import { createTaskQueue } from '@quiltday/core/async/taskQueue';
+import { settingsSchema, type Settings } from '@quiltday/core/settings/settings';
+import type { KeyValueStorage } from '../types/keyValueStorage';
+
+export const SETTINGS_KEY = 'quiltday.settings';
+
+export interface SettingsStore {
+  get: () => Settings;
+  /** Persists `patch`, then notifies subscribers. If persisting fails, the settings are unchanged. */
+  update: (patch: Partial<Settings>) => Promise<void>;
+  subscribe: (listener: () => void) => () => void;
+}
+
+export async function openSettingsStore(storage: KeyValueStorage): Promise<SettingsStore> {
+  const storedJson = await storage.getItem(SETTINGS_KEY);
+  let settings = settingsSchema.parse(JSON.parse(storedJson ?? '{}'));
+  const enqueueTask = createTaskQueue();
+  const listeners = new Set<() => void>();
+
+  return {
+    get: () => settings,
+    update: (patch) =>
+      enqueueTask(async () => {
+        const updatedSettings = { ...settings, ...patch };
+        await storage.setItem(SETTINGS_KEY, JSON.stringify(settingsSchema.parse(updatedSettings)));
+        settings = updatedSettings;
+        for (const listener of listeners) listener();
+      }),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
