@@ -1,0 +1,71 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'com.quiltday.app';
+const LIGHT_BACKGROUND = '#F6F1EA';
+const DARK_BACKGROUND = '#17131B';
+const ACCENT = '#5B3A7E';
+const FACE_ID_USAGE = 'Quiltday uses Face ID to unlock your diary when the app lock is on.';
+
+const config: ExpoConfig = {
+  name: 'Quiltday',
+  slug: 'quiltday',
+  scheme: 'quiltday',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: ACCENT,
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
+    // AsyncStorage holds the settings and excludes itself from backups by default.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: LIGHT_BACKGROUND,
+    },
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.health.READ_STEPS',
+      'android.permission.health.READ_RESTING_HEART_RATE',
+      'android.permission.health.READ_HEART_RATE_VARIABILITY',
+      'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+      'com.android.vending.BILLING',
+    ],
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { minSdkVersion: 26 } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
+    'expo-background-task',
+    'expo-localization',
+    'expo-sqlite',
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_USAGE }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_USAGE, configureAndroidBackup: false }],
+  ],
+};
+
+export default config;
