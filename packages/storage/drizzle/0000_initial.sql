@@ -30,3 +30,11 @@ CREATE TABLE `skip_days` (
 CREATE TABLE `erasures` (
 	`erased_at` integer PRIMARY KEY NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `body_signals` (
+	`date` text PRIMARY KEY NOT NULL,
+	`hrv_ms` real,
+	`hrv_method` text,
+	`resting_hr` real,
+	`steps` integer
+);
