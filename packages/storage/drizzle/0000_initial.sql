@@ -31,6 +31,15 @@ CREATE TABLE `erasures` (
 	`erased_at` integer PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `pressure_days` (
+	`date` text PRIMARY KEY NOT NULL,
+	`min_hpa` real,
+	`max_hpa` real,
+	`swing_hpa` real NOT NULL,
+	`fetched_at` integer,
+	`forecast_location_key` text
+);
+--> statement-breakpoint
 CREATE TABLE `body_signals` (
 	`date` text PRIMARY KEY NOT NULL,
 	`hrv_ms` real,
