@@ -1,0 +1,5 @@
+/** Persists the anonymous install token. */
+export interface TokenStore {
+  getToken: () => Promise<string | null>;
+  setToken: (token: string) => Promise<void>;
+}
