@@ -31,6 +31,25 @@ CREATE TABLE `erasures` (
 	`erased_at` integer PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `measurement_types` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`has_second_value` integer NOT NULL,
+	`daily_aggregation` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `measurements` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type_id` text NOT NULL,
+	`date` text NOT NULL,
+	`value` real NOT NULL,
+	`value2` real,
+	`at` integer NOT NULL,
+	FOREIGN KEY (`type_id`) REFERENCES `measurement_types`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `measurements_type_date` ON `measurements` (`type_id`,`date`,`at`);--> statement-breakpoint
 CREATE TABLE `pressure_days` (
 	`date` text PRIMARY KEY NOT NULL,
 	`min_hpa` real,
@@ -40,6 +59,21 @@ CREATE TABLE `pressure_days` (
 	`forecast_location_key` text
 );
 --> statement-breakpoint
+CREATE TABLE `questionnaire_drafts` (
+	`type` text PRIMARY KEY NOT NULL,
+	`answers` text NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `questionnaire_results` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`answers` text NOT NULL,
+	`date` text NOT NULL,
+	`taken_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `questionnaire_results_type_date` ON `questionnaire_results` (`type`,`date`,`taken_at`);--> statement-breakpoint
 CREATE TABLE `body_signals` (
 	`date` text PRIMARY KEY NOT NULL,
 	`hrv_ms` real,
