@@ -27,6 +27,12 @@ CREATE TABLE `skip_days` (
 	`reason` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `drained_commands` (
+	`id` text PRIMARY KEY NOT NULL,
+	`drained_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `drained_commands_drained_at` ON `drained_commands` (`drained_at`);--> statement-breakpoint
 CREATE TABLE `erasures` (
 	`erased_at` integer PRIMARY KEY NOT NULL
 );
