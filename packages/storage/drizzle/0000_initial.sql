@@ -37,6 +37,13 @@ CREATE TABLE `erasures` (
 	`erased_at` integer PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `goals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`medication_id` text,
+	FOREIGN KEY (`medication_id`) REFERENCES `medications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `measurement_types` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -56,6 +63,39 @@ CREATE TABLE `measurements` (
 );
 --> statement-breakpoint
 CREATE INDEX `measurements_type_date` ON `measurements` (`type_id`,`date`,`at`);--> statement-breakpoint
+CREATE TABLE `courses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medication_id` text NOT NULL,
+	`dose` text NOT NULL,
+	`schedule` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text,
+	`tracked_from` text NOT NULL,
+	`stop_time` text,
+	`stop_reason` text,
+	FOREIGN KEY (`medication_id`) REFERENCES `medications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `courses_medication_start` ON `courses` (`medication_id`,`start_date`);--> statement-breakpoint
+CREATE TABLE `dose_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medication_id` text NOT NULL,
+	`date` text NOT NULL,
+	`scheduled_time` text,
+	`status` text NOT NULL,
+	`dose` text NOT NULL,
+	`taken_at` integer NOT NULL,
+	`utc_offset_minutes` integer NOT NULL,
+	FOREIGN KEY (`medication_id`) REFERENCES `medications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `dose_logs_dose` ON `dose_logs` (`medication_id`,`date`,`scheduled_time`);--> statement-breakpoint
+CREATE TABLE `medications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`remind` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `pressure_days` (
 	`date` text PRIMARY KEY NOT NULL,
 	`min_hpa` real,
