@@ -54,8 +54,10 @@ export function toLocationKey(coordinates: Coordinates): string {
   return `${lat},${lon}`;
 }
 
-export function describeLocation({ name }: SavedLocation): string {
-  return name ?? 'Near you';
+/** A device location is named after its rounded coordinates, which may lie in a neighbouring town. */
+export function describeLocation({ name, source }: SavedLocation): string {
+  if (name === null) return 'Near you';
+  return source === 'device' ? `Near ${name}` : name;
 }
 
 /** "England, United Kingdom": the text that distinguishes cities with the same name. May be empty. */
