@@ -1,0 +1,182 @@
+import { addDays, countDays, getRangeEndingOn, isInRange, type DayRange } from '../calendar/day';
+import { RATING_FIELDS } from '../diary/ratings';
+import { REGIONS, type Region } from '../diary/regions';
+import { compareScores, type ScoreChange } from '../questionnaires/result';
+import { getBand } from '../questionnaires/scoring';
+import { computeMean, computeSum, dropMissing } from '../statistics/descriptive';
+import type {
+  PeriodRecords,
+  ReportDay,
+  ReportDoseChange,
+  ReportFlare,
+  ReportMedication,
+  ReportPattern,
+  ReportScore,
+} from './periodRecords';
+
+export const TOP_PATTERN_COUNT = 3;
+
+const REPORT_METRICS = [...RATING_FIELDS, 'sleepHours'] as const;
+export type ReportMetric = (typeof REPORT_METRICS)[number];
+
+export interface PeriodMean {
+  mean: number;
+  dayCount: number;
+}
+
+export interface MetricSummary {
+  metric: ReportMetric;
+  current: PeriodMean | null;
+  previous: PeriodMean | null;
+  /** The difference of the two rounded means, so the printed numbers add up. */
+  difference: number | null;
+}
+
+interface RegionFrequency {
+  region: Region;
+  dayCount: number;
+  /** Relative to `regionDayCount`, because a day with no region marked is unknown. */
+  percent: number;
+}
+
+export type FlareSummary = ReportFlare & { dayCount: number; peakPain: number | null };
+
+export type ScoreSummary = ReportScore & { band: string; change: ScoreChange | null };
+
+type AdherenceSummary = NonNullable<ReportMedication['adherence']> & {
+  unrecordedCount: number;
+  percent: number;
+};
+
+export type MedicationSummary = Omit<ReportMedication, 'adherence'> & { adherence: AdherenceSummary | null };
+
+/** Every number of the appointment screen, the PDF and the brief's prompt, already rounded for display. */
+export interface PeriodSummary {
+  range: DayRange;
+  dayCount: number;
+  loggedDayCount: number;
+  tooUnwellDayCount: number;
+  /** Days that hold a value filled in by Bad day. */
+  filledDayCount: number;
+  /** The days of `range` that have a record, oldest first. */
+  days: ReportDay[];
+  metrics: MetricSummary[];
+  flares: FlareSummary[];
+  flareDayCount: number;
+  /** Days with at least one region marked. */
+  regionDayCount: number;
+  /** The regions that were marked, most frequent first. */
+  regions: RegionFrequency[];
+  scores: ScoreSummary[];
+  medications: MedicationSummary[];
+  doseChanges: ReportDoseChange[];
+  patterns: ReportPattern[];
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+/** Rounds to a whole percent, except that 0 means none and 100 means all. */
+function computePercent(count: number, totalCount: number): number {
+  const percent = Math.round((100 * count) / totalCount);
+  return count === 0 || count === totalCount ? percent : Math.min(99, Math.max(1, percent));
+}
+
+/** The range of equal length that ends on the day before `range`. */
+export function getPreviousRange(range: DayRange): DayRange {
+  return getRangeEndingOn(addDays(range.start, -1), countDays(range));
+}
+
+function filterDays(days: readonly ReportDay[], range: DayRange): ReportDay[] {
+  return days.filter((day) => isInRange(day.date, range));
+}
+
+function computePeriodMean(days: readonly ReportDay[], metric: ReportMetric): PeriodMean | null {
+  const values = dropMissing(days.map((day) => day[metric]));
+  const mean = computeMean(values);
+  return mean === null ? null : { mean: roundToTenth(mean), dayCount: values.length };
+}
+
+/** The mean of each metric over `range` and over the range before it. */
+export function summarizeMetrics(days: readonly ReportDay[], range: DayRange): MetricSummary[] {
+  const currentDays = filterDays(days, range);
+  const previousDays = filterDays(days, getPreviousRange(range));
+  return REPORT_METRICS.map((metric) => {
+    const current = computePeriodMean(currentDays, metric);
+    const previous = computePeriodMean(previousDays, metric);
+    const difference = current && previous ? roundToTenth(current.mean - previous.mean) : null;
+    return { metric, current, previous, difference };
+  });
+}
+
+function summarizeFlare(flare: ReportFlare, days: readonly ReportDay[]): FlareSummary {
+  const painRatings = dropMissing(filterDays(days, flare).map((day) => day.peakPain));
+  return {
+    ...flare,
+    dayCount: countDays(flare),
+    peakPain: painRatings.length > 0 ? Math.max(...painRatings) : null,
+  };
+}
+
+function summarizeRegions(regionDays: readonly ReportDay[]): RegionFrequency[] {
+  return REGIONS.map((region) => ({
+    region,
+    dayCount: regionDays.filter((day) => day.regions.includes(region)).length,
+  }))
+    .filter(({ dayCount }) => dayCount > 0)
+    .map((frequency) => ({ ...frequency, percent: computePercent(frequency.dayCount, regionDays.length) }))
+    .sort((left, right) => right.dayCount - left.dayCount);
+}
+
+function summarizeScore(reportScore: ReportScore): ScoreSummary {
+  const { type, score, previous } = reportScore;
+  return {
+    ...reportScore,
+    band: getBand(type, score),
+    change: previous && compareScores(type, previous.score, score),
+  };
+}
+
+function summarizeMedication({ adherence, ...medication }: ReportMedication): MedicationSummary {
+  return {
+    ...medication,
+    adherence: adherence && {
+      ...adherence,
+      unrecordedCount: adherence.dueCount - adherence.takenCount - adherence.skippedCount,
+      percent: computePercent(adherence.takenCount, adherence.dueCount),
+    },
+  };
+}
+
+function summarizePattern(pattern: ReportPattern): ReportPattern {
+  return {
+    ...pattern,
+    meanWith: roundToTenth(pattern.meanWith),
+    meanWithout: roundToTenth(pattern.meanWithout),
+  };
+}
+
+export function summarizePeriod(records: PeriodRecords): PeriodSummary {
+  const { range } = records;
+  const days = filterDays(records.days, range);
+  const regionDays = days.filter((day) => day.regions.length > 0);
+  const flares = records.flares.map((flare) => summarizeFlare(flare, days));
+  return {
+    range,
+    dayCount: countDays(range),
+    loggedDayCount: days.filter((day) => day.isLogged).length,
+    tooUnwellDayCount: days.filter((day) => day.tooUnwell).length,
+    filledDayCount: days.filter((day) => day.hasFilledValues).length,
+    days,
+    metrics: summarizeMetrics(records.days, range),
+    flares,
+    flareDayCount: computeSum(flares.map((flare) => flare.dayCount)),
+    regionDayCount: regionDays.length,
+    regions: summarizeRegions(regionDays),
+    scores: records.scores.map(summarizeScore),
+    medications: records.medications.map(summarizeMedication),
+    doseChanges: records.doseChanges,
+    patterns: records.patterns.slice(0, TOP_PATTERN_COUNT).map(summarizePattern),
+  };
+}
