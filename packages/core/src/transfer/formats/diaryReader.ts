@@ -1,0 +1,163 @@
+import type { LogTimes } from '../../calendar/diaryTime';
+import { RATING_FIELDS } from '../../diary/ratings';
+import { getCellText, quoteText, readCell, type CellFormat } from '../csv/csvCell';
+import type { CsvColumn, CsvRow } from '../csv/csvTable';
+import type { DatedRow } from '../csv/dateColumn';
+import {
+  createRatingFormat,
+  PRESSURE_SWING_FORMAT,
+  SIGNAL_FORMATS,
+  SLEEP_HOURS_FORMAT,
+} from '../csv/numberFormats';
+import { readEntryKey } from '../csv/slotColumn';
+import {
+  BOOLEAN_FORMAT,
+  EXPORTED_TAGS_FORMAT,
+  HRV_METHOD_FORMAT,
+  readNote,
+  REGIONS_FORMAT,
+  SYMPTOMS_FORMAT,
+  TYPED_TAGS_FORMAT,
+} from '../csv/textFormats';
+import type { FormatReader, Observation, ObservedValues } from '../importFile';
+import { RefusalError } from '../refusal';
+import {
+  assertDistinctFields,
+  DIARY_HEADINGS,
+  matchDiaryColumns,
+  type DiaryColumn,
+  type DiaryField,
+} from './diaryColumns';
+import { FIELD_LABELS } from './fieldLabels';
+import { resolveSleepColumn } from './sleepColumn';
+
+type ValueField = keyof ObservedValues;
+type ValueColumn = DiaryColumn<ValueField>;
+type CellValue = ObservedValues[ValueField];
+type CellReader = (row: CsvRow) => CellValue;
+
+const RATING_COLUMN_FIELDS: readonly string[] = [...RATING_FIELDS, 'sleep'];
+
+const FIXED_FORMATS = {
+  ...SIGNAL_FORMATS,
+  sleepHours: SLEEP_HOURS_FORMAT,
+  regions: REGIONS_FORMAT,
+  badDay: BOOLEAN_FORMAT,
+  filled: SYMPTOMS_FORMAT,
+  tooUnwell: BOOLEAN_FORMAT,
+  hrvMethod: HRV_METHOD_FORMAT,
+  swingHpa: PRESSURE_SWING_FORMAT,
+};
+
+export function isRatingColumn(column: DiaryColumn): boolean {
+  return RATING_COLUMN_FIELDS.includes(column.field);
+}
+
+function isValueColumn(column: DiaryColumn<DiaryField>): column is ValueColumn {
+  return column.field !== 'date' && column.field !== 'slot';
+}
+
+/** Text under Export's exact header is kept verbatim. Typed text is trimmed and its lists are lenient. */
+function createCellReader(column: ValueColumn, isExport: boolean): CellReader {
+  const bindFormat =
+    (format: CellFormat<CellValue>): CellReader =>
+    (row) =>
+      readCell(row, column, format);
+  switch (column.field) {
+    case 'pain':
+    case 'fatigue':
+    case 'fog':
+    case 'sleepQuality':
+      return bindFormat(createRatingFormat(0, column.scaleMaximum));
+    case 'tags':
+      return bindFormat(isExport ? EXPORTED_TAGS_FORMAT : TYPED_TAGS_FORMAT);
+    case 'note':
+      return (row) => (isExport ? readNote(row, column) : readNote(row, column)?.trim());
+    default:
+      return bindFormat(FIXED_FORMATS[column.field]);
+  }
+}
+
+/** Two rows with the same date and time but different numbers usually mean a mistyped date. */
+function assertNoConflictingRows(
+  rows: readonly DatedRow[],
+  columns: readonly DiaryColumn<DiaryField>[],
+): void {
+  const keyColumns = columns.filter((column) => !isValueColumn(column));
+  const rowsByKey = new Map<string, DatedRow[]>();
+  for (const row of rows) {
+    const key = keyColumns.map((column) => getCellText(row, column).toLowerCase()).join('\n');
+    const group = rowsByKey.get(key) ?? [];
+    group.push(row);
+    rowsByKey.set(key, group);
+  }
+
+  const duplicateGroups = [...rowsByKey.values()].filter((group) => group.length > 1);
+  for (const column of columns.filter(isValueColumn)) {
+    const readValue = createCellReader(column, false);
+    for (const group of duplicateGroups) {
+      const [first, ...others] = group.filter((row) => typeof readValue(row) === 'number');
+      const conflicting = first && others.find((row) => readValue(row) !== readValue(first));
+      if (!conflicting) continue;
+      throw new RefusalError(
+        `Row ${first.rowNumber} and row ${conflicting.rowNumber} have the same date (${first.date}) but differ in column ${quoteText(column.name)}. Correct the date, or mark one morning and one evening in a column headed “slot”.`,
+      );
+    }
+  }
+}
+
+function readObservations(
+  rows: readonly DatedRow[],
+  columns: readonly DiaryColumn<DiaryField>[],
+  logTimes: LogTimes,
+  isExport: boolean,
+): Observation[] {
+  const slotColumn = columns.find(({ field }) => field === 'slot');
+  const cellReaders = columns
+    .filter(isValueColumn)
+    .map((column) => ({ column, readValue: createCellReader(column, isExport) }));
+
+  const observations: Observation[] = [];
+  for (const row of rows) {
+    const { date, slot } = readEntryKey(row, slotColumn, logTimes);
+    const values: Record<string, CellValue> = {};
+    for (const { column, readValue } of cellReaders) {
+      if (column.slot === null) values[column.field] = readValue(row);
+      else observations.push({ date, slot: column.slot, values: { [column.field]: readValue(row) } });
+    }
+    observations.push({ date, slot, values });
+  }
+  return observations;
+}
+
+/** Null unless `columns` has a date and a rating. */
+export function createDiaryReader(columns: readonly CsvColumn[]): FormatReader | null {
+  const diaryColumns = matchDiaryColumns(columns);
+  const dateColumn = diaryColumns.find(({ field }) => field === 'date');
+  if (!dateColumn || !diaryColumns.some(isRatingColumn)) return null;
+
+  const isExport = Object.values(DIARY_HEADINGS).every((heading, index) => columns[index]?.name === heading);
+  const matchedIndexes = new Set(diaryColumns.map(({ index }) => index));
+  const unmatchedColumns = columns.filter(({ index, name }) => name !== '' && !matchedIndexes.has(index));
+
+  return {
+    format: isExport ? 'quiltday' : 'spreadsheet',
+    dateColumn,
+    readRows: (rows, { logTimes, sleepField }) => {
+      const resolved = resolveSleepColumn(diaryColumns, rows, sleepField);
+      if (resolved.kind === 'question') return resolved;
+      assertDistinctFields(resolved.columns);
+      const observations = readObservations(rows, resolved.columns, logTimes, isExport);
+      assertNoConflictingRows(rows, resolved.columns);
+      return {
+        kind: 'content',
+        observations,
+        trackerRatings: [],
+        mappings: resolved.columns
+          .filter(isValueColumn)
+          .map(({ name, field }) => ({ source: name, target: FIELD_LABELS[field] })),
+        omittedNames: unmatchedColumns.map(({ name }) => name),
+      };
+    },
+  };
+}
