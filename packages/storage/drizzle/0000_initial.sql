@@ -1,3 +1,19 @@
+CREATE TABLE `brief_usage` (
+	`month` text PRIMARY KEY NOT NULL,
+	`used` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `briefs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text NOT NULL,
+	`summary` text NOT NULL,
+	`questions` text NOT NULL,
+	`changes` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `briefs_created_at` ON `briefs` (`created_at`);--> statement-breakpoint
 CREATE TABLE `custom_tags` (
 	`name` text PRIMARY KEY NOT NULL
 );
@@ -127,3 +143,19 @@ CREATE TABLE `body_signals` (
 	`resting_hr` real,
 	`steps` integer
 );
+--> statement-breakpoint
+CREATE TABLE `visit_drafts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`questions` text,
+	`changes` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `visits` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`questions` text NOT NULL,
+	`changes` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `visits_date` ON `visits` (`date`,`created_at`);
