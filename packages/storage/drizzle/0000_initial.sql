@@ -60,6 +60,38 @@ CREATE TABLE `goals` (
 	FOREIGN KEY (`medication_id`) REFERENCES `medications`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `early_step_counts` (
+	`date` text PRIMARY KEY NOT NULL,
+	`steps` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `experiments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`tag` text NOT NULL,
+	`metric` text NOT NULL,
+	`start_date` text NOT NULL,
+	`abandoned_on` text
+);
+--> statement-breakpoint
+CREATE TABLE `flare_helped_tags` (
+	`start_date` text NOT NULL,
+	`end_date` text NOT NULL,
+	`tag` text NOT NULL,
+	PRIMARY KEY(`start_date`, `end_date`, `tag`)
+);
+--> statement-breakpoint
+CREATE TABLE `flare_marks` (
+	`date` text NOT NULL,
+	`kind` text NOT NULL,
+	PRIMARY KEY(`date`, `kind`)
+);
+--> statement-breakpoint
+CREATE TABLE `insight_notices` (
+	`kind` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`deliver_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `measurement_types` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
