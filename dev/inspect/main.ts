@@ -1,8 +1,18 @@
 // Usage: npm run -s inspect -- VERB FILE...
 import { readFileSync } from 'node:fs';
+import { inspectDays } from './inspectDays';
+import { inspectFlares } from './inspectFlares';
+import { inspectForecasts } from './inspectForecasts';
+import { inspectPatterns } from './inspectPatterns';
 import { inspectScores } from './inspectScores';
 
-const VERBS = new Map([['scores', inspectScores]]);
+const VERBS = new Map([
+  ['days', inspectDays],
+  ['patterns', inspectPatterns],
+  ['flares', inspectFlares],
+  ['forecasts', inspectForecasts],
+  ['scores', inspectScores],
+]);
 
 const [verb = '', ...filePaths] = process.argv.slice(2);
 const inspectFile = VERBS.get(verb);

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { addDays, getRangeEndingOn, type Day, type DayRange } from '../../calendar/day';
+import { RATING_FIELDS, type RatingField } from '../../diary/ratings';
+import { MAX_TAG_LENGTH, normalizeTag, PERIOD_TAG } from '../../diary/tags';
+import { getFactorTag, isTagFactor } from '../patterns/factors';
+import { isWorsening, type Comparison } from '../patterns/pattern';
+
+export const EXPERIMENT_DAY_COUNT = 14;
+
+/** Words that mark a tag as a medication even when no such medication is stored. */
+const MEDICATION_WORD_PATTERN = /^(med|medication|medicine|pill|tablet|painkiller|dose|drug|prescription)s?$/;
+
+/** What the person chooses: a tag to leave out and a rating to watch. */
+export interface ExperimentPlan {
+  tag: string;
+  metric: RatingField;
+}
+
+export interface Experiment extends ExperimentPlan {
+  id: string;
+  startDate: Day;
+  abandonedOn: Day | null;
+}
+
+export type ExperimentStatus = 'running' | 'done' | 'abandoned';
+
+export function getTestRange(startDate: Day): DayRange {
+  return { start: startDate, end: addDays(startDate, EXPERIMENT_DAY_COUNT - 1) };
+}
+
+export function getExperimentBaselineRange(startDate: Day): DayRange {
+  return getRangeEndingOn(addDays(startDate, -1), EXPERIMENT_DAY_COUNT);
+}
+
+export function getExperimentStatus({ startDate, abandonedOn }: Experiment, today: Day): ExperimentStatus {
+  if (abandonedOn !== null) return 'abandoned';
+  return today > getTestRange(startDate).end ? 'done' : 'running';
+}
+
+function splitWords(text: string): string[] {
+  return normalizeTag(text)
+    .split(/[\s,.()/+-]+/)
+    .filter((word) => word !== '');
+}
+
+/** Stopping a medication can be dangerous and a period is not a choice, so neither can be left out. */
+export function canTestTag(tag: string, medicationNames: readonly string[]): boolean {
+  const tagWords = splitWords(tag);
+  const namesMedication = medicationNames.map(splitWords).some(
+    // "extra naproxen" and "sodium" both name "Naproxen sodium".
+    (nameWords) =>
+      tagWords.includes(nameWords[0] ?? '') || tagWords.every((word) => nameWords.includes(word)),
+  );
+  return (
+    tag !== PERIOD_TAG && !namesMedication && !tagWords.some((word) => MEDICATION_WORD_PATTERN.test(word))
+  );
+}
+
+export const experimentPlanSchema = z.object({
+  tag: z
+    .string('Choose something to leave out.')
+    .overwrite(normalizeTag)
+    .min(1, 'Choose something to leave out.')
+    .max(MAX_TAG_LENGTH, `Keep it to ${MAX_TAG_LENGTH} characters or fewer.`),
+  metric: z.enum(RATING_FIELDS, 'Choose a symptom to watch.'),
+});
+
+/** The experiment that tests `pattern`. Null unless its factor is a testable tag that goes with worse days. */
+export function suggestExperiment(
+  pattern: Comparison,
+  medicationNames: readonly string[],
+): ExperimentPlan | null {
+  const { factor, metric, meanWith, meanWithout } = pattern;
+  if (!isTagFactor(factor) || !isWorsening(metric, meanWith - meanWithout)) return null;
+  const tag = getFactorTag(factor);
+  return canTestTag(tag, medicationNames)
+    ? { tag, metric: metric === 'regionCount' ? 'pain' : metric }
+    : null;
+}
