@@ -21,8 +21,7 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
-    // AsyncStorage holds the settings and excludes itself from backups by default.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: APP_ID,
@@ -46,6 +45,8 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // expo-screen-capture declares it to detect screenshots, which the app does not do.
+      'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   plugins: [
@@ -65,6 +66,32 @@ const config: ExpoConfig = {
     'expo-sqlite',
     ['expo-local-authentication', { faceIDPermission: FACE_ID_USAGE }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_USAGE, configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Quiltday uses your approximate location to show the air pressure outlook.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        // The library links Core Motion, so App Store Connect rejects a build without this string.
+        motionUsagePermission: 'Quiltday does not read your motion activity.',
+      },
+    ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Quiltday reads your heart rate variability, resting heart rate and steps to compare them with your own usual range.',
+        // App Store Connect requires this string even for read-only access.
+        NSHealthUpdateUsageDescription: 'Quiltday never writes to Health.',
+        background: false,
+      },
+    ],
+    // The react-native-health-connect plugin is omitted: it sends the privacy-policy intents to MainActivity
+    // without a URL. PrivacyPolicyActivity in modules/quiltday-surfaces handles them.
+    './plugins/withBackupRules',
+    './plugins/withSurfaces',
+    '@bacons/apple-targets',
   ],
 };
 
