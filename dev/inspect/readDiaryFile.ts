@@ -2,7 +2,8 @@ import type { Day } from '@quiltday/core/calendar/day';
 import { summarizeDays, type DaySummary } from '@quiltday/core/diary/daySummary';
 import { preferencesSchema } from '@quiltday/core/settings/settings';
 import type { BodySignal } from '@quiltday/core/signals/bodySignal';
-import { buildDiaryRecords, type PressureSwing } from '@quiltday/core/transfer/diaryRecords';
+import { buildDiaryRecords } from '@quiltday/core/transfer/buildDiaryRecords';
+import type { PressureSwing } from '@quiltday/core/transfer/diaryRecords';
 import { readImportFile } from '@quiltday/core/transfer/readImportFile';
 import { getDefaultChoices } from '@quiltday/core/transfer/trackerChoices';
 

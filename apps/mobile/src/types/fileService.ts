@@ -5,6 +5,8 @@ export interface PickedFile {
   sizeBytes: number;
   /** Decodes the file as UTF-8. Check `sizeBytes` first. */
   readText: () => Promise<string>;
+  /** Deletes the picker's cached copy. The original is not affected. */
+  release: () => void;
 }
 
 /** The share functions resolve when the share sheet closes. Neither platform reports a cancellation. */
@@ -17,6 +19,7 @@ export interface FileService {
   shareFile: (file: { baseName: string; type: SharedFileType; uri: string }) => Promise<void>;
   /** Cached files survive a restart and are excluded from the OS backup. The OS may evict them. */
   writeCachedText: (fileName: string, text: string) => Promise<void>;
+  hasCachedFile: (fileName: string) => Promise<boolean>;
   /** Null when the file does not exist. */
   readCachedText: (fileName: string) => Promise<string | null>;
   /** Does nothing when the file does not exist. */

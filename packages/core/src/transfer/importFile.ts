@@ -42,6 +42,8 @@ export interface ImportContent {
   mappings: FieldMapping[];
   /** The names of the columns, trackers or categories that are not imported. */
   omittedNames: string[];
+  /** User-facing sentences about values that are converted. */
+  notices: string[];
 }
 
 /** A parsed file, before tracker choices are applied. */

@@ -5,7 +5,7 @@ const MAX_QUOTED_LENGTH = 40;
 const MISSING_VALUE_PATTERN = /^(|[-–—?]|--|#?n\/?a|nan|null)$/i;
 
 export interface CellFormat<Value> {
-  /** Receives trimmed, non-empty text. Returns null when it is invalid. */
+  /** Receives trimmed text. Returns null when it is invalid. */
   parse: (text: string) => Value | null;
   /** Completes the user-facing sentence "... is not". */
   expected: string;
@@ -31,14 +31,19 @@ export function createCellError(row: CsvRow, column: CsvColumn, expected: string
   return new RefusalError(`Row ${row.rowNumber}, column ${quoteText(column.name)}: ${problem}.`);
 }
 
-/** Null when the column is absent or the cell has no value. Throws a RefusalError for an invalid value. */
+/** Throws a RefusalError for an invalid value. */
+export function parseCell<Value>(row: CsvRow, column: CsvColumn, format: CellFormat<Value>): Value {
+  const value = format.parse(getCellText(row, column));
+  if (value === null) throw createCellError(row, column, format.expected);
+  return value;
+}
+
+/** Like `parseCell`, but null when the column is absent or the cell has no value. */
 export function readCell<Value>(
   row: CsvRow,
   column: CsvColumn | undefined,
   format: CellFormat<Value>,
 ): Value | null {
   if (!column || !hasCellValue(row, column)) return null;
-  const value = format.parse(getCellText(row, column));
-  if (value === null) throw createCellError(row, column, format.expected);
-  return value;
+  return parseCell(row, column, format);
 }

@@ -1,6 +1,7 @@
 import type { LogTimes } from '../../calendar/diaryTime';
-import { RATING_FIELDS } from '../../diary/ratings';
-import { getCellText, quoteText, readCell, type CellFormat } from '../csv/csvCell';
+import { MAX_RATING, RATING_FIELDS } from '../../diary/ratings';
+import { dropMissing } from '../../statistics/descriptive';
+import { getCellText, parseCell, quoteText, readCell, type CellFormat } from '../csv/csvCell';
 import type { CsvColumn, CsvRow } from '../csv/csvTable';
 import type { DatedRow } from '../csv/dateColumn';
 import {
@@ -70,7 +71,7 @@ function createCellReader(column: ValueColumn, isExport: boolean): CellReader {
     case 'sleepQuality':
       return bindFormat(createRatingFormat(0, column.scaleMaximum));
     case 'tags':
-      return bindFormat(isExport ? EXPORTED_TAGS_FORMAT : TYPED_TAGS_FORMAT);
+      return isExport ? (row) => parseCell(row, column, EXPORTED_TAGS_FORMAT) : bindFormat(TYPED_TAGS_FORMAT);
     case 'note':
       return (row) => (isExport ? readNote(row, column) : readNote(row, column)?.trim());
     default:
@@ -130,6 +131,13 @@ function readObservations(
   return observations;
 }
 
+function describeConversion(rows: readonly CsvRow[], ratingColumn: DiaryColumn): string | null {
+  const subject = `Ratings in ${quoteText(ratingColumn.name)}`;
+  if (ratingColumn.scaleMaximum !== MAX_RATING) return `${subject} are converted to a scale of 0 to 10.`;
+  const hasFraction = rows.some((row) => /[.,]0*[1-9]/.test(getCellText(row, ratingColumn)));
+  return hasFraction ? `${subject} are rounded to whole numbers.` : null;
+}
+
 /** Null unless `columns` has a date and a rating. */
 export function createDiaryReader(columns: readonly CsvColumn[]): FormatReader | null {
   const diaryColumns = matchDiaryColumns(columns);
@@ -157,6 +165,9 @@ export function createDiaryReader(columns: readonly CsvColumn[]): FormatReader |
           .filter(isValueColumn)
           .map(({ name, field }) => ({ source: name, target: FIELD_LABELS[field] })),
         omittedNames: unmatchedColumns.map(({ name }) => name),
+        notices: dropMissing(
+          resolved.columns.filter(isRatingColumn).map((column) => describeConversion(rows, column)),
+        ),
       };
     },
   };

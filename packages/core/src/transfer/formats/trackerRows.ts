@@ -45,5 +45,6 @@ export function readTrackerRows(
     trackerRatings,
     mappings: [...targetsBySource].map(([source, target]) => ({ source, target })),
     omittedNames: [...omittedNames],
+    notices: ['Ratings are converted to Quiltday’s scale of 0 to 10.'],
   };
 }
