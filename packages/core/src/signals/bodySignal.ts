@@ -8,7 +8,7 @@ export type SignalField = (typeof SIGNAL_FIELDS)[number];
 export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
 export type HrvMethod = (typeof HRV_METHODS)[number];
 
-/** The upper bounds are Health Connect's limits for one record, except for HRV, where SDNN runs higher. */
+/** The bounds are wide on purpose: they reject recording errors, not unusual physiology. */
 export const SIGNAL_VALUE_SCHEMAS = {
   hrvMs: z.number().positive().max(1000),
   restingHr: z.number().positive().max(300),

@@ -1,6 +1,6 @@
-import type { DayRange } from '@quiltday/core/calendar/day';
+import type { Day, DayRange } from '@quiltday/core/calendar/day';
 import type { BodySignal } from '@quiltday/core/signals/bodySignal';
-import { between, sql } from 'drizzle-orm';
+import { between, max, sql } from 'drizzle-orm';
 import { splitIntoBatches } from '../batches';
 import { bodySignals } from '../schema/signals';
 import type { Database } from '../store';
@@ -12,6 +12,14 @@ export function listBodySignals(db: Database, range: DayRange): Promise<BodySign
     .from(bodySignals)
     .where(between(bodySignals.date, range.start, range.end))
     .orderBy(bodySignals.date);
+}
+
+export async function getLastBodySignalDate(db: Database): Promise<Day | null> {
+  const row = await db
+    .select({ date: max(bodySignals.date) })
+    .from(bodySignals)
+    .get();
+  return row?.date ?? null;
 }
 
 /** Upserts whole rows, so a null in `signals` overwrites a stored value. See `listChangedSignals`. */
