@@ -54,3 +54,7 @@ export function getEntryKey(wallClock: WallClock, logTimes: LogTimes): EntryKey 
   const isMorning = toMinuteOfDiaryDay(wallClock.time) < toMinuteOfDiaryDay(getEveningStart(logTimes));
   return { date: toDiaryDate(wallClock), slot: isMorning ? 'morning' : 'evening' };
 }
+
+export function isSameEntryKey(left: EntryKey, right: EntryKey): boolean {
+  return left.date === right.date && left.slot === right.slot;
+}

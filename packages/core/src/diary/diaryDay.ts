@@ -9,7 +9,7 @@ import {
   type CommandOrigin,
   type EntryEdit,
 } from './entryCommand';
-import { SYMPTOMS, type RatingField } from './ratings';
+import { RATING_FIELDS, SYMPTOMS, type RatingField } from './ratings';
 
 /** Everything stored for one date. An entry can be a tombstone (see `isEntryEmpty`). */
 export interface DiaryDay {
@@ -57,6 +57,14 @@ export function getSlotValue(
   return entry?.[field] ?? null;
 }
 
+/** The ratings that `slot` displays. */
+export function listSlotRatings(diaryDay: DiaryDay, slot: Slot): { field: RatingField; value: number }[] {
+  return RATING_FIELDS.flatMap((field) => {
+    const value = getSlotValue(diaryDay, slot, field);
+    return value === null ? [] : [{ field, value }];
+  });
+}
+
 /** A rating replaces a SkipDay, so a logged day is never too unwell. */
 export function setTooUnwell(diaryDay: DiaryDay, tooUnwell: boolean): DiaryDay {
   return { ...diaryDay, tooUnwell: tooUnwell && !isDayLogged(diaryDay) };
@@ -79,6 +87,19 @@ export function applyDiaryCommand(diaryDay: DiaryDay, command: DiaryCommand): Di
     { ...diaryDay, [slot]: applyEntryCommand(entry, { ...command, at }) },
     diaryDay.tooUnwell,
   );
+}
+
+/** The edits that clear `fields`. Clearing the slot's last symptom also removes Bad day. */
+export function listClearingEdits(
+  diaryDay: DiaryDay,
+  slot: Slot,
+  fields: readonly RatingField[],
+): DiaryEdit[] {
+  const edits = fields.map((kind): DiaryEdit => ({ kind, value: null, slot }));
+  const keepsSymptom = SYMPTOMS.some(
+    (symptom) => !fields.includes(symptom) && getSlotValue(diaryDay, slot, symptom) !== null,
+  );
+  return diaryDay[slot]?.badDay && !keepsSymptom ? [{ kind: 'badDay', value: false, slot }, ...edits] : edits;
 }
 
 /** The edits that clear every field of `entry`. Sleep values stored on the other slot are kept. */

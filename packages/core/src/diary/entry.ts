@@ -1,6 +1,6 @@
 import type { EntryKey } from '../calendar/diaryTime';
 import type { Instant } from '../calendar/wallClock';
-import { RATING_FIELDS, type RatingField, type Symptom } from './ratings';
+import { RATING_FIELDS, SYMPTOMS, type RatingField, type Symptom } from './ratings';
 import type { Region } from './regions';
 
 export const ENTRY_SOURCES = ['app', 'widget', 'watch', 'shortcut', 'catchup', 'import'] as const;
@@ -67,4 +67,9 @@ export function isEntryEmpty(entry: Entry): boolean {
     entry.regions.length === 0 &&
     entry.tags.length === 0
   );
+}
+
+/** Whether Bad day is set and has no empty symptom left to fill. */
+export function isBadDayComplete(entry: Entry | null): boolean {
+  return entry !== null && entry.badDay && SYMPTOMS.every((symptom) => entry[symptom] !== null);
 }

@@ -21,3 +21,8 @@ export function normalizeRegions(regions: readonly Region[]): Region[] {
 export function getRegionLabel(region: Region): string {
   return region === 'head/neck' ? 'head and neck' : region;
 }
+
+/** "2 of 11: head and neck, left hip". */
+export function describeRegions(regions: readonly Region[]): string {
+  return `${regions.length} of ${REGIONS.length}: ${regions.map(getRegionLabel).join(', ')}`;
+}
