@@ -35,8 +35,11 @@ const UNITS_BY_DESIGNATOR: Record<string, TrialPeriod['unit']> = {
   Y: 'year',
 };
 
-/** Parses a single-unit ISO 8601 period such as `P1M`. Null for any other text. */
+/** Parses an ISO 8601 period of one unit (`P1M`) or of weeks and days (`P4W2D`). Null for any other text. */
 export function parseTrialPeriod(isoPeriod: string): TrialPeriod | null {
+  const [, weekCount, dayCount] = /^P(\d+)W(\d+)D$/.exec(isoPeriod) ?? [];
+  if (weekCount !== undefined) return { count: Number(weekCount) * 7 + Number(dayCount), unit: 'day' };
+
   const [, digits, designator = ''] = /^P([1-9]\d*)([DWMY])$/.exec(isoPeriod) ?? [];
   const unit = UNITS_BY_DESIGNATOR[designator];
   return unit === undefined ? null : { count: Number(digits), unit };
