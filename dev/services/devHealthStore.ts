@@ -1,7 +1,8 @@
-import { getRangeEndingOn, isInRange, listDays } from '@quiltday/core/calendar/day';
+import { getRangeEndingOn, isInRange, listDays, toDayIndex, type Day } from '@quiltday/core/calendar/day';
 import { toWallClock } from '@quiltday/core/calendar/wallClock';
+import type { BodySignal } from '@quiltday/core/signals/bodySignal';
 import type { HealthAccess, HealthStore } from '@quiltday/mobile/src/types/healthStore';
-import { createSampleSignal } from '../samples/signals';
+import { createRandom } from '../simulator/random';
 import { devClock } from './devClock';
 import { createDevState } from './devState';
 
@@ -10,13 +11,25 @@ export const HEALTH_MODES = ['allow', 'deny', 'denyHidden', 'unavailable'] as co
 
 export const healthMode = createDevState<(typeof HEALTH_MODES)[number]>('healthMode', 'allow');
 
-/** Today's steps so far, all taken before 14:00. About 7,200 or more triggers the pacing warning. */
+/** Today's steps so far, all taken before 14:00. 12,000 exceeds the pacing threshold. */
 export const todaySteps = createDevState('todaySteps', 2100);
 
 /** The number of days with data, including today. Up to 11 leaves yesterday's baseline learning. */
 export const healthHistoryDayCount = createDevState('healthHistoryDayCount', 365);
 
 const wasAccessRequested = createDevState('wasHealthAccessRequested', false);
+
+/** A deterministic function of `date`, so a repeated sync finds no change. */
+function createSampleSignal(date: Day): BodySignal {
+  const random = createRandom(toDayIndex(date));
+  return {
+    date,
+    hrvMs: Math.round(random.drawUniform(28, 48)),
+    hrvMethod: 'sdnn',
+    restingHr: Math.round(random.drawUniform(63, 73)),
+    steps: Math.round(random.drawUniform(2500, 8500)),
+  };
+}
 
 function getAccess(): HealthAccess {
   if (healthMode.get() === 'unavailable') return 'unavailable';
