@@ -23,10 +23,9 @@ export function createReportDay(date: string, overrides: Partial<ReportDay> = {}
 export function createReportMedication(overrides: Partial<ReportMedication> = {}): ReportMedication {
   return {
     name: 'Amitriptyline',
-    dose: '25 mg',
-    schedule: 'Once a day',
+    course: '25 mg, every day at 22:00',
     isStopped: false,
-    adherence: { dueCount: 30, takenCount: 27, skippedCount: 1 },
+    adherence: { dueCount: 30, takenCount: 27, skippedCount: 1, notRecordedCount: 2 },
     asNeededUse: null,
     ...overrides,
   };
@@ -55,11 +54,8 @@ export function createBriefRecords(overrides: Partial<PeriodRecords> = {}): Peri
     scores: [{ type: 'FIQR', date: '2027-01-05', score: 52, criteria: null, previous: null }],
     patterns: [
       {
-        headline: 'Pain +24% after days with over 8,000 steps',
-        meanWith: 5.7,
-        meanWithout: 4.6,
-        nWith: 31,
-        nWithout: 74,
+        title: 'Pain +24% after days with over 8,000 steps',
+        means: '5.7 on 31 days, against 4.6 on 74.',
       },
     ],
     medications: [createReportMedication()],

@@ -45,26 +45,30 @@ const reportFlareSchema = z
   .strictObject({ start: daySchema, end: daySchema, startedEarlier: z.boolean(), isOngoing: z.boolean() })
   .refine(({ start, end }) => start <= end, { error: 'start must not be later than end' });
 
+/** The sentences of the pattern's card. */
 const reportPatternSchema = z.strictObject({
-  /** The sentence on the pattern's card: "Pain +24% after days with over 8,000 steps". */
-  headline: z.string(),
-  meanWith: z.number(),
-  meanWithout: z.number(),
-  nWith: countSchema,
-  nWithout: countSchema,
+  /** "Pain +24% after days with over 8,000 steps" */
+  title: z.string(),
+  /** "5.7 on 31 days, against 4.6 on 74." */
+  means: z.string(),
 });
 
 const adherenceSchema = z
-  .strictObject({ dueCount: z.int().min(1), takenCount: countSchema, skippedCount: countSchema })
-  .refine(({ dueCount, takenCount, skippedCount }) => takenCount + skippedCount <= dueCount, {
-    error: 'takenCount plus skippedCount must not exceed dueCount',
+  .strictObject({
+    dueCount: z.int().min(1),
+    takenCount: countSchema,
+    skippedCount: countSchema,
+    notRecordedCount: countSchema,
+  })
+  .refine((counts) => counts.takenCount + counts.skippedCount + counts.notRecordedCount === counts.dueCount, {
+    error: 'dueCount must be the sum of the other counts',
   });
 
 /** A medication whose schedule changed during the period can have both `adherence` and `asNeededUse`. */
 const reportMedicationSchema = z.strictObject({
   name: z.string(),
-  dose: z.string(),
-  schedule: z.string(),
+  /** The latest course of the period: "50 mg, every day at 08:00". */
+  course: z.string(),
   isStopped: z.boolean(),
   adherence: adherenceSchema.nullable(),
   asNeededUse: z.strictObject({ doseCount: countSchema, dayCount: countSchema }).nullable(),
@@ -73,7 +77,7 @@ const reportMedicationSchema = z.strictObject({
 const reportDoseChangeSchema = z.strictObject({
   date: daySchema,
   medicationName: z.string(),
-  /** "started, 25 mg", "25 mg to 50 mg", "stopped". */
+  /** "Changed from 25 mg to 50 mg" */
   description: z.string(),
 });
 

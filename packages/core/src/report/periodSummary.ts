@@ -19,7 +19,7 @@ export const TOP_PATTERN_COUNT = 3;
 const REPORT_METRICS = [...RATING_FIELDS, 'sleepHours'] as const;
 export type ReportMetric = (typeof REPORT_METRICS)[number];
 
-export interface PeriodMean {
+interface PeriodMean {
   mean: number;
   dayCount: number;
 }
@@ -39,16 +39,9 @@ interface RegionFrequency {
   percent: number;
 }
 
-export type FlareSummary = ReportFlare & { dayCount: number; peakPain: number | null };
+type FlareSummary = ReportFlare & { dayCount: number; peakPain: number | null };
 
 export type ScoreSummary = ReportScore & { band: string; change: ScoreChange | null };
-
-type AdherenceSummary = NonNullable<ReportMedication['adherence']> & {
-  unrecordedCount: number;
-  percent: number;
-};
-
-export type MedicationSummary = Omit<ReportMedication, 'adherence'> & { adherence: AdherenceSummary | null };
 
 /** Every number of the appointment screen, the PDF and the brief's prompt, already rounded for display. */
 export interface PeriodSummary {
@@ -68,19 +61,13 @@ export interface PeriodSummary {
   /** The regions that were marked, most frequent first. */
   regions: RegionFrequency[];
   scores: ScoreSummary[];
-  medications: MedicationSummary[];
+  medications: ReportMedication[];
   doseChanges: ReportDoseChange[];
   patterns: ReportPattern[];
 }
 
 function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
-}
-
-/** Rounds to a whole percent, except that 0 means none and 100 means all. */
-function computePercent(count: number, totalCount: number): number {
-  const percent = Math.round((100 * count) / totalCount);
-  return count === 0 || count === totalCount ? percent : Math.min(99, Math.max(1, percent));
 }
 
 /** The range of equal length that ends on the day before `range`. */
@@ -125,7 +112,10 @@ function summarizeRegions(regionDays: readonly ReportDay[]): RegionFrequency[] {
     dayCount: regionDays.filter((day) => day.regions.includes(region)).length,
   }))
     .filter(({ dayCount }) => dayCount > 0)
-    .map((frequency) => ({ ...frequency, percent: computePercent(frequency.dayCount, regionDays.length) }))
+    .map((frequency) => ({
+      ...frequency,
+      percent: Math.round((100 * frequency.dayCount) / regionDays.length),
+    }))
     .sort((left, right) => right.dayCount - left.dayCount);
 }
 
@@ -135,25 +125,6 @@ function summarizeScore(reportScore: ReportScore): ScoreSummary {
     ...reportScore,
     band: getBand(type, score),
     change: previous && compareScores(type, previous.score, score),
-  };
-}
-
-function summarizeMedication({ adherence, ...medication }: ReportMedication): MedicationSummary {
-  return {
-    ...medication,
-    adherence: adherence && {
-      ...adherence,
-      unrecordedCount: adherence.dueCount - adherence.takenCount - adherence.skippedCount,
-      percent: computePercent(adherence.takenCount, adherence.dueCount),
-    },
-  };
-}
-
-function summarizePattern(pattern: ReportPattern): ReportPattern {
-  return {
-    ...pattern,
-    meanWith: roundToTenth(pattern.meanWith),
-    meanWithout: roundToTenth(pattern.meanWithout),
   };
 }
 
@@ -175,8 +146,8 @@ export function summarizePeriod(records: PeriodRecords): PeriodSummary {
     regionDayCount: regionDays.length,
     regions: summarizeRegions(regionDays),
     scores: records.scores.map(summarizeScore),
-    medications: records.medications.map(summarizeMedication),
+    medications: records.medications,
     doseChanges: records.doseChanges,
-    patterns: records.patterns.slice(0, TOP_PATTERN_COUNT).map(summarizePattern),
+    patterns: records.patterns.slice(0, TOP_PATTERN_COUNT),
   };
 }
