@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { getEntryKey, type EntryKey, type LogTimes } from '../calendar/diaryTime';
 import { toWallClock, type Instant } from '../calendar/wallClock';
 import { MAX_RATING, RATING_FIELDS } from '../diary/ratings';
+import { DOSE_ACTIONS } from '../reminders/notificationRequest';
 
 export const INBOX_VERSION = 1;
 
@@ -27,7 +28,7 @@ const inboxCommandSchema = z.discriminatedUnion('kind', [
   envelopeSchema.extend({
     source: z.literal('notification'),
     kind: z.literal('reminderAction'),
-    value: z.object({ requestId: z.string(), actionId: z.string(), deliveredAt: instantSchema }),
+    value: z.object({ requestId: z.string(), actionId: z.enum(DOSE_ACTIONS), deliveredAt: instantSchema }),
   }),
 ]);
 
@@ -57,9 +58,9 @@ export function getTapEntryKey(command: TapCommand, logTimes: LogTimes): EntryKe
 }
 
 /**
- * Whether `command` predates the last Erase. An `erasedAt` later than `now` means that the clock has been
- * set back. It is then ignored, because it would drop every new tap.
+ * The time up to which commands are dropped, inclusive. An `erasedAt` later than `now` means that the clock
+ * has been set back. It is then ignored, because it would drop every new tap.
  */
-export function isCommandErased(command: InboxCommand, erasedAt: Instant | null, now: Instant): boolean {
-  return erasedAt !== null && command.at <= erasedAt && erasedAt <= now;
+export function getEraseCutoff(erasedAt: Instant | null, now: Instant): Instant | null {
+  return erasedAt !== null && erasedAt <= now ? erasedAt : null;
 }

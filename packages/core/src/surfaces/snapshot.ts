@@ -30,7 +30,7 @@ export interface Snapshot {
   badDayRatings: Ratings;
   /** Commands that `slots` already reflects. A surface must not overlay them. */
   drainedIds: string[];
-  /** The watch deletes its commands up to this time. */
+  /** A surface ignores commands up to this time, and the watch deletes them. */
   erasedAt: Instant | null;
   slots: SnapshotSlot[];
 }

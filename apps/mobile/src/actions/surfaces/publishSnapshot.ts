@@ -1,3 +1,4 @@
+import { getEraseCutoff } from '@quiltday/core/surfaces/inboxCommand';
 import { buildSnapshot, getDiaryDayStart, getSnapshotRange } from '@quiltday/core/surfaces/snapshot';
 import { listDiaryDays } from '@quiltday/storage/queries/diary';
 import { listDrainedIdsSince } from '@quiltday/storage/queries/drainedCommands';
@@ -7,11 +8,12 @@ import type { ActionContext } from '../actionContext';
 
 /** Sends the current values to the widgets and the watch. Writes nothing to the database. */
 export async function publishSnapshot(context: ActionContext & { surfaces: Surfaces }): Promise<void> {
-  const range = getSnapshotRange(context.clock.getTime());
+  const now = context.clock.getTime();
+  const range = getSnapshotRange(now);
   const records = await context.store.read(async (db) => ({
     diaryDays: await listDiaryDays(db, range),
     drainedIds: await listDrainedIdsSince(db, getDiaryDayStart(range.start)),
-    erasedAt: await getLastEraseTime(db),
+    erasedAt: getEraseCutoff(await getLastEraseTime(db), now),
   }));
   await context.surfaces.writeSnapshot(
     buildSnapshot({ ...records, range, settings: context.settings.get() }),
