@@ -81,7 +81,7 @@ function toReportMedication({
   adherence,
   asNeededUse,
 }: MedicationSummary): ReportMedication {
-  const latestCourse = courses.at(-1)?.course;
+  const latestCourse = courses.at(-1);
   if (!latestCourse) throw new RangeError('courses must not be empty');
   const isStopped = changes.at(-1)?.kind === 'stopped';
   return { name, course: describeCourse(latestCourse), isStopped, adherence, asNeededUse };
