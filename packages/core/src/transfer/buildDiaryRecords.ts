@@ -8,7 +8,7 @@ import { normalizeRegions } from '../diary/regions';
 import { SIGNAL_FIELDS, type BodySignal, type SignalField } from '../signals/bodySignal';
 import { dropMissing } from '../statistics/descriptive';
 import type { DiaryRecords } from './diaryRecords';
-import type { ImportFile, Observation, ObservedValues } from './importFile';
+import type { ImportFile, Observation } from './importFile';
 import { listChosenObservations, type TrackerChoices } from './trackerChoices';
 
 type NumberField = RatingField | SignalField | 'sleepHours' | 'swingHpa';

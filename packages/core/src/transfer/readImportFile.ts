@@ -1,7 +1,9 @@
 import { getCellText } from './csv/csvCell';
 import {
+  findColumn,
   listColumns,
   listHeaderCandidates,
+  normalizeLineEndings,
   readCsvRows,
   type CsvColumn,
   type CsvHeader,
@@ -23,7 +25,14 @@ function describeMissingHeader(text: string, candidates: readonly CsvHeader[]): 
   if (text.trimStart().startsWith('{')) {
     return 'This is not a CSV file. If it is a Quiltday backup, choose Restore instead.';
   }
-  const columns = candidates.flatMap((candidate) => matchDiaryColumns(listColumns(candidate)));
+  const hasHeading = (name: string): boolean => candidates.some((row) => findColumn(listColumns(row), name));
+  if (hasHeading('observation_date') || hasHeading('tracker_name')) {
+    return 'This Visible export is missing a column. It needs observation_date, tracker_name and observation_value.';
+  }
+  if (hasHeading('rating/amount')) {
+    return 'This Bearable export is missing a column. It needs date, category, rating/amount and detail.';
+  }
+  const columns = candidates.flatMap((row) => matchDiaryColumns(listColumns(row)));
   if (columns.some(({ field }) => field === 'date')) {
     return 'This file has no column of ratings. Beside the date, it needs one headed pain, fatigue, fog or sleep quality.';
   }
@@ -49,7 +58,7 @@ function isAnnotationRow(row: CsvRow, dateColumn: CsvColumn): boolean {
   if (SUMMARY_LABEL_PATTERN.test(dateText === '' ? firstText : dateText)) return true;
 
   const isLoneText =
-    /[a-z]/i.test(firstText) && row.cells.every((cell, index) => index === 0 || cell.trim() === '');
+    /^\D/.test(firstText) && row.cells.every((cell, index) => index === 0 || cell.trim() === '');
   return isLoneText && parseDateText(dateText, 'dayFirst') === null;
 }
 
@@ -75,5 +84,5 @@ function parseImportFile(text: string, options: ImportOptions): ImportFile | Imp
 
 /** Reads a diary CSV, a spreadsheet, or a Visible or Bearable export, recognized by its header. */
 export function readImportFile(text: string, options: ImportOptions): ImportFile | ImportQuestion | Refusal {
-  return catchRefusal(() => parseImportFile(text, options));
+  return catchRefusal(() => parseImportFile(normalizeLineEndings(text), options));
 }

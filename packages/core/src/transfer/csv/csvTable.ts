@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 import { formatNumber } from '../../text/formatNumber';
 import { RefusalError } from '../refusal';
 
-export const MAX_ROW_COUNT = 500_000;
+const MAX_ROW_COUNT = 500_000;
+const MAX_COLUMN_COUNT = 200;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -37,6 +38,11 @@ export function findColumn(columns: readonly CsvColumn[], name: string): CsvColu
   return columns.find((column) => toNameKey(column.name) === toNameKey(name));
 }
 
+/** Papa accepts one kind of line ending in a file. Line breaks inside quotes are content and are kept. */
+export function normalizeLineEndings(text: string): string {
+  return text.replace(/"[^"]*"|\r\n?/g, (match) => (match.startsWith('"') ? match : '\n'));
+}
+
 /**
  * The first rows of `text`, split by each supported delimiter. Papa's own delimiter detection compares
  * field counts between rows, which fails with a title row or decimal commas.
@@ -44,7 +50,11 @@ export function findColumn(columns: readonly CsvColumn[], name: string): CsvColu
 export function listHeaderCandidates(text: string): CsvHeader[] {
   const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
   return DELIMITERS.flatMap((delimiter) => {
-    const { data } = Papa.parse<string[]>(prefix, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    const { data } = Papa.parse<string[]>(prefix, {
+      delimiter,
+      newline: '\n',
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
     return data.map((cells, index) => ({ rowNumber: index + 1, cells, delimiter }));
   });
 }
@@ -59,19 +69,25 @@ function isRepeatedHeader(cells: readonly string[], header: CsvHeader): boolean 
 
 /** The non-empty rows below `header`. */
 export function readCsvRows(text: string, header: CsvHeader): CsvRow[] {
+  if (header.cells.filter((heading) => !isBlank(heading)).length > MAX_COLUMN_COUNT) {
+    throw new RefusalError(
+      `This file has more than ${MAX_COLUMN_COUNT} columns. Remove those you do not need.`,
+    );
+  }
   const rows: CsvRow[] = [];
   let rowNumber = 0;
 
   // Papa rejects a space after a closing quote only at the very end of the input.
   Papa.parse<string[]>(text.trimEnd(), {
     delimiter: header.delimiter,
+    newline: '\n',
     // Fast mode splits the whole input into lines before the row limit can apply.
     fastMode: false,
     step: ({ data: cells, errors }) => {
       rowNumber += 1;
       if (errors.length > 0) {
         throw new RefusalError(
-          `Row ${rowNumber} has a quotation mark that is not closed, so the file may have been cut short. Save it again and retry.`,
+          `Row ${rowNumber} has an unmatched quotation mark. The file may have been cut short, so save it again and retry.`,
         );
       }
       if (rowNumber <= header.rowNumber || cells.every(isBlank) || isRepeatedHeader(cells, header)) return;

@@ -22,6 +22,7 @@ const SYMPTOM_FORMAT = createRatingFormat(0, 4);
 const SLEEP_QUALITY_FORMAT = createRatingFormat(1, 5);
 
 const FACTOR_CATEGORY_KEYS = ['factors', 'lifestyle', 'active', 'work', 'social'];
+const ABSENT_FACTOR_PATTERN = /[-–] none$/;
 
 const SIGNAL_FIELDS_BY_KEY = new Map<string, SignalField>([
   ['stepcount', 'steps'],
@@ -44,7 +45,7 @@ function truncateTag(tag: string): string {
 
 function parseFactors(detail: string): string[] {
   const factors = detail.split('|').map(normalizeTag);
-  return factors.filter((factor) => factor !== '' && !factor.endsWith('- none')).map(truncateTag);
+  return factors.filter((factor) => factor !== '' && !ABSENT_FACTOR_PATTERN.test(factor)).map(truncateTag);
 }
 
 function readMeasurementRow(

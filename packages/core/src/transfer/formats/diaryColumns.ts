@@ -139,8 +139,14 @@ export function matchDiaryColumns(columns: readonly CsvColumn[]): DiaryColumn[] 
   return diaryColumns;
 }
 
+/** Several columns of notes or tags are joined. Any other field has one column for each slot. */
+export function isRepeatableColumn({ field }: DiaryColumn): boolean {
+  return field === 'note' || field === 'tags';
+}
+
 export function assertDistinctFields(columns: readonly DiaryColumn<DiaryField>[]): void {
   for (const column of columns) {
+    if (isRepeatableColumn(column)) continue;
     const first = columns.find(({ field, slot }) => field === column.field && slot === column.slot);
     if (first && first !== column) {
       throw new RefusalError(

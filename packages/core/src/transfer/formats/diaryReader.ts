@@ -25,6 +25,7 @@ import { RefusalError } from '../refusal';
 import {
   assertDistinctFields,
   DIARY_HEADINGS,
+  isRepeatableColumn,
   matchDiaryColumns,
   type DiaryColumn,
   type DiaryField,
@@ -123,8 +124,10 @@ function readObservations(
     const { date, slot } = readEntryKey(row, slotColumn, logTimes);
     const values: Record<string, CellValue> = {};
     for (const { column, readValue } of cellReaders) {
-      if (column.slot === null) values[column.field] = readValue(row);
-      else observations.push({ date, slot: column.slot, values: { [column.field]: readValue(row) } });
+      const value = readValue(row) ?? null;
+      if (value === null) continue;
+      if (column.slot === null && !isRepeatableColumn(column)) values[column.field] = value;
+      else observations.push({ date, slot: column.slot ?? slot, values: { [column.field]: value } });
     }
     observations.push({ date, slot, values });
   }
