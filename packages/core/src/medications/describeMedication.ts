@@ -88,7 +88,8 @@ export function describeMedicationChange(change: MedicationChange): string {
     case 'changed': {
       const { dose, schedule } = change.previousCourse;
       const isSameSchedule = formatSchedule(schedule) === formatSchedule(course.schedule);
-      return isSameSchedule && dose !== '' && course.dose !== ''
+      const hasTwoDoseTexts = dose !== '' && course.dose !== '' && dose !== course.dose;
+      return isSameSchedule && hasTwoDoseTexts
         ? `Changed from ${dose} to ${course.dose}`
         : `Changed to: ${describeCourse(course)}`;
     }

@@ -6,6 +6,7 @@ import type { DoseKey } from '../medications/doses';
 import type { DeliveredNotification, RepeatingTrigger } from './notificationRequest';
 
 export const RENEWAL_NOTICE_ID = 'reminders:renew';
+export const SAVE_FAILURE_NOTICE_ID = 'reminders:saveFailed';
 
 /** `dose:<medicationId>:<YYYY-MM-DD | daily | weekly-N>:<HH:mm>` */
 const DOSE_ID_PATTERN = /^dose:([\w-]+):([\w-]+):(\d\d:\d\d)$/;
