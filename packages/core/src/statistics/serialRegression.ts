@@ -1,4 +1,5 @@
-import { computeTwoSidedPValue } from './tTest';
+import computeTCdf from '@stdlib/stats-base-dists-t-cdf';
+import { computeSum } from './descriptive';
 
 export interface Observation {
   /** Strictly increasing. Differences above 1 are gaps. */
@@ -31,6 +32,8 @@ const ERROR_MODELS: readonly ErrorModel[] = [
 
 /** The intercept, the slope and the two parameters of the error model. */
 const PARAMETER_COUNT = 4;
+/** Keeps the likelihood of a perfect fit finite. */
+const MIN_RESIDUAL_VARIANCE = 1e-9;
 
 /**
  * Generalized least squares. A Kalman filter replaces the constant (c), the predictor (x) and the
@@ -72,7 +75,7 @@ function fitModel(observations: readonly Observation[], { persistence, serialSha
   const centeredYY = sumYY - (sumCY * sumCY) / sumCC;
   const slope = centeredXY / centeredXX;
   const residualCount = observations.length - 2;
-  const residualVariance = Math.max(0, centeredYY - slope * centeredXY) / residualCount;
+  const residualVariance = Math.max(MIN_RESIDUAL_VARIANCE, (centeredYY - slope * centeredXY) / residualCount);
   return {
     slope,
     standardError: Math.sqrt(residualVariance / centeredXX),
@@ -82,15 +85,21 @@ function fitModel(observations: readonly Observation[], { persistence, serialSha
 }
 
 /**
- * Regresses the response on the predictor with serially correlated errors, under the error model of
- * highest likelihood. `observations` needs more than four items and a predictor that varies.
+ * Regresses the response on the predictor with serially correlated errors, and tests the slope against
+ * zero (two-sided). A short series cannot identify its error model, so results are averaged over
+ * ERROR_MODELS by likelihood. `observations` needs more than four items and a predictor that varies.
  */
 export function fitSerialRegression(observations: readonly Observation[]): { slope: number; pValue: number } {
-  const { slope, standardError } = ERROR_MODELS.map((model) => fitModel(observations, model)).reduce(
-    (best, fit) => (fit.logLikelihood > best.logLikelihood ? fit : best),
+  const fits = ERROR_MODELS.map((model) => fitModel(observations, model));
+  const maxLogLikelihood = Math.max(...fits.map((fit) => fit.logLikelihood));
+  const getWeight = (fit: Fit): number => Math.exp(fit.logLikelihood - maxLogLikelihood);
+  const averageFits = (getValue: (fit: Fit) => number): number =>
+    computeSum(fits.map((fit) => getWeight(fit) * getValue(fit))) / computeSum(fits.map(getWeight));
+
+  const slope = averageFits((fit) => fit.slope);
+  const degreesOfFreedom = observations.length - PARAMETER_COUNT;
+  const tailProbability = averageFits((fit) =>
+    computeTCdf((-Math.sign(slope) * fit.slope) / fit.standardError, degreesOfFreedom),
   );
-  return {
-    slope,
-    pValue: computeTwoSidedPValue(slope, standardError, observations.length - PARAMETER_COUNT),
-  };
+  return { slope, pValue: Math.min(1, 2 * tailProbability) };
 }

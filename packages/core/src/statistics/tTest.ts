@@ -1,16 +1,6 @@
 import computeTCdf from '@stdlib/stats-base-dists-t-cdf';
 import { computeMean, computeStandardDeviation } from './descriptive';
 
-/** The two-sided p-value of `estimate`. With no variance it is 1 for an estimate of zero and otherwise 0. */
-export function computeTwoSidedPValue(
-  estimate: number,
-  standardError: number,
-  degreesOfFreedom: number,
-): number {
-  if (standardError === 0) return estimate === 0 ? 1 : 0;
-  return 2 * computeTCdf(-Math.abs(estimate / standardError), degreesOfFreedom);
-}
-
 /** The two-sided p-value of Welch's t-test. Null when either sample has fewer than two values. */
 export function computeWelchPValue(left: readonly number[], right: readonly number[]): number | null {
   const leftMean = computeMean(left);
@@ -23,8 +13,9 @@ export function computeWelchPValue(left: readonly number[], right: readonly numb
   const leftVariance = leftDeviation ** 2 / left.length;
   const rightVariance = rightDeviation ** 2 / right.length;
   const variance = leftVariance + rightVariance;
+  if (variance === 0) return leftMean === rightMean ? 1 : 0;
   // Welch-Satterthwaite equation.
   const degreesOfFreedom =
     variance ** 2 / (leftVariance ** 2 / (left.length - 1) + rightVariance ** 2 / (right.length - 1));
-  return computeTwoSidedPValue(leftMean - rightMean, Math.sqrt(variance), degreesOfFreedom);
+  return 2 * computeTCdf(-Math.abs(leftMean - rightMean) / Math.sqrt(variance), degreesOfFreedom);
 }

@@ -18,8 +18,8 @@ import {
 import { MIN_LOGGED_DAY_COUNT, type Pattern } from '@quiltday/core/insights/patterns/pattern';
 import { gatePatterns, type Tier } from '@quiltday/core/subscription/gate';
 import { getHistory } from '@quiltday/storage/queries/history';
-import { listMedications } from '@quiltday/storage/queries/medications';
 import type { Database } from '@quiltday/storage/store';
+import { loadMedicationNames } from '../experiments/loadExperiments';
 
 export interface PatternCard extends PatternDescription {
   key: string;
@@ -49,7 +49,7 @@ export async function loadPatternsView(db: Database, today: Day, tier: Tier): Pr
   }
   if (search.patterns.length === 0) return { kind: 'nothingClear', ...describeNothingClear(search) };
 
-  const medicationNames = (await listMedications(db)).map((medication) => medication.name);
+  const medicationNames = await loadMedicationNames(db);
   const { visibleItems, lockedCount } = gatePatterns(tier, search.patterns);
   const cards = visibleItems.map((pattern) => ({
     ...describePattern(pattern),
