@@ -11,7 +11,7 @@ import {
 } from './notificationRequest';
 import { createDatedDoseId, isReminderId, RENEWAL_NOTICE_ID, resolveDoseKey } from './requestId';
 
-/** Android delivers an inexact alarm up to an hour after its time. */
+/** How long a dated request stays pending after its time, since Android can deliver an inexact alarm late. */
 const MAX_ALARM_DELAY_MS = MS_PER_HOUR;
 
 export interface PlanDiff {
