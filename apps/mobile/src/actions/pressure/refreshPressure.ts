@@ -1,5 +1,7 @@
+import { isInRange } from '@quiltday/core/calendar/day';
 import { MS_PER_HOUR, toWallClock } from '@quiltday/core/calendar/wallClock';
 import { countBackfillDays, getBackfillRange, selectDaysToSave } from '@quiltday/core/pressure/backfill';
+import { getOutlookRange } from '@quiltday/core/pressure/outlook';
 import type { DailyPressure } from '@quiltday/core/pressure/pressureDay';
 import { roundCoordinates, toLocationKey, type SavedLocation } from '@quiltday/core/pressure/savedLocation';
 import { getFirstDiaryDate } from '@quiltday/storage/queries/diary';
@@ -44,6 +46,13 @@ function readBackfillDayCount({ store, clock }: ActionContext): Promise<number> 
   });
 }
 
+// False when the device's date is wrong. Saving such days would not make the forecast fresh, so each
+// commit would trigger another refresh.
+function overlapsOutlook({ clock }: ActionContext, days: readonly DailyPressure[]): boolean {
+  const outlookRange = getOutlookRange(toWallClock(clock.getTime()).date);
+  return days.some((day) => isInRange(day.date, outlookRange));
+}
+
 async function writeFetchedDays(
   { clock }: ActionContext,
   db: Database,
@@ -77,7 +86,7 @@ export async function refreshPressure(
   if (isSuperseded()) return 'superseded';
 
   const result = await pressure.fetchDays(location, pastDayCount);
-  if (result.kind === 'unavailable') return 'unavailable';
+  if (result.kind === 'unavailable' || !overlapsOutlook(context, result.days)) return 'unavailable';
 
   await store.write(async (db) => {
     if (!isSuperseded()) await writeFetchedDays(context, db, location, result.days);
