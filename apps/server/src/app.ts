@@ -19,7 +19,7 @@ export interface Providers {
   generateBrief: GenerateBrief;
 }
 
-export interface AppOptions extends Providers {
+interface AppOptions extends Providers {
   logger: Logger;
   limits: Limits;
   getTime: () => Instant;

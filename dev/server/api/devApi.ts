@@ -11,14 +11,14 @@ import { generateFixedBrief } from './fixedBrief';
 
 const SLOW_FAULT_DELAY_MS = 4000;
 
-const UNREACHABLE_RATE_LIMIT = { requestCount: Number.MAX_SAFE_INTEGER, windowSeconds: 3600 };
+const MAX_RATE_LIMIT = { requestCount: Number.MAX_SAFE_INTEGER, windowSeconds: 3600 };
 
 /** The limiters still count each request. Parallel browser tests share one address, so none may trip. */
 export const DEV_LIMITS: Limits = {
   ...DEFAULT_LIMITS,
-  perAddress: UNREACHABLE_RATE_LIMIT,
-  perToken: UNREACHABLE_RATE_LIMIT,
-  briefAttemptsPerSubscription: UNREACHABLE_RATE_LIMIT,
+  perAddress: MAX_RATE_LIMIT,
+  perToken: MAX_RATE_LIMIT,
+  briefAttemptsPerSubscription: MAX_RATE_LIMIT,
   briefsPerMonth: Number.MAX_SAFE_INTEGER,
 };
 
