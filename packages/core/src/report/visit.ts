@@ -18,9 +18,11 @@ export const visitFormSchema = z.object({
 
 export type VisitForm = z.infer<typeof visitFormSchema>;
 
-export const visitDraftSchema = visitFormSchema.extend({
+/** A draft has no length limits, so text that the form rejects still survives leaving the screen. */
+export const visitDraftSchema = z.object({
   /** Null until the questions are edited. While it is null, the drafted questions follow the diary. */
-  questions: visitFormSchema.shape.questions.nullable(),
+  questions: z.array(z.string()).nullable(),
+  changes: z.string(),
 });
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
