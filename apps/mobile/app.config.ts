@@ -19,6 +19,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
+    // The widget and watch targets copy this value, and App Store Connect requires them to match the app.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
     infoPlist: { NSLocationDefaultAccuracyReduced: true },

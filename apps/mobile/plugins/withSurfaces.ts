@@ -4,15 +4,15 @@ import {
   withAndroidManifest,
   withDangerousMod,
   withPlugins,
-  withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+import { readFileSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const MODULE_SHARED_DIRECTORY = 'modules/quiltday-surfaces/ios/Shared';
 const TARGETS_SHARED_DIRECTORY = 'targets/_shared';
-const APP_SHORTCUTS_PATH = 'targets/app/QuiltdayShortcuts.swift';
+const APP_SHORTCUTS_PATH = path.join(__dirname, '../targets/app/QuiltdayShortcuts.swift');
 const ANDROID_SHORTCUTS_KEY = 'android.app.shortcuts';
 
 type ActivityWithMetadata = AndroidConfig.Manifest.ManifestActivity & {
@@ -39,19 +39,10 @@ const withSharedSwiftSources: ConfigPlugin = (config) =>
   ]);
 
 const withAppShortcutsProvider: ConfigPlugin = (config) =>
-  withXcodeProject(config, async (modConfig) => {
-    const { projectRoot, platformProjectRoot } = modConfig.modRequest;
-    IOSConfig.XcodeProjectFile.createBuildSourceFile({
-      project: modConfig.modResults,
-      nativeProjectRoot: platformProjectRoot,
-      filePath: path.join(
-        IOSConfig.XcodeUtils.getProjectName(projectRoot),
-        path.basename(APP_SHORTCUTS_PATH),
-      ),
-      fileContents: await readFile(path.join(projectRoot, APP_SHORTCUTS_PATH), 'utf8'),
-      overwrite: true,
-    });
-    return modConfig;
+  IOSConfig.XcodeProjectFile.withBuildSourceFile(config, {
+    filePath: path.basename(APP_SHORTCUTS_PATH),
+    contents: readFileSync(APP_SHORTCUTS_PATH, 'utf8'),
+    overwrite: true,
   });
 
 // Android reads static shortcuts from the launcher activity, which a module's manifest does not declare.
