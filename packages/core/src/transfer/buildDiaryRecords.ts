@@ -6,9 +6,10 @@ import { createEmptyEntry, isEntryEmpty, type Entry } from '../diary/entry';
 import { SYMPTOMS, type RatingField } from '../diary/ratings';
 import { normalizeRegions } from '../diary/regions';
 import { SIGNAL_FIELDS, type BodySignal, type SignalField } from '../signals/bodySignal';
-import { dropMissing } from '../statistics/descriptive';
 import type { DiaryRecords } from './diaryRecords';
+import { groupByKey } from './groupByKey';
 import type { ImportFile, Observation } from './importFile';
+import { joinNotes } from './joinedNotes';
 import { listChosenObservations, type TrackerChoices } from './trackerChoices';
 
 type NumberField = RatingField | SignalField | 'sleepHours' | 'swingHpa';
@@ -30,12 +31,11 @@ function buildEntry(key: EntryKey, observations: readonly Observation[], importe
     entry[symptom] = rating ?? findMaximum(observations, symptom);
     if (rating === null && entry[symptom] !== null) entry.filled.push(symptom);
   }
-  const notes = new Set(dropMissing(observations.map(({ values }) => values.note)));
   entry.sleepQuality = findMaximum(observations, 'sleepQuality');
   entry.sleepHours = findMaximum(observations, 'sleepHours');
   entry.regions = normalizeRegions(observations.flatMap(({ values }) => values.regions ?? []));
   entry.tags = [...new Set(observations.flatMap(({ values }) => values.tags ?? []))];
-  entry.note = notes.size > 0 ? [...notes].join('\n') : null;
+  entry.note = joinNotes(observations);
   entry.badDay = observations.some(({ values }) => values.badDay);
   return entry;
 }
@@ -75,12 +75,7 @@ function buildSignal(date: Day, observations: readonly Observation[]): BodySigna
 }
 
 function groupByDate(observations: readonly Observation[]): [Day, Observation[]][] {
-  const groups = new Map<Day, Observation[]>();
-  for (const observation of observations) {
-    const group = groups.get(observation.date) ?? [];
-    group.push(observation);
-    groups.set(observation.date, group);
-  }
+  const groups = groupByKey(observations, ({ date }) => date);
   return [...groups].sort(([leftDate], [rightDate]) => (leftDate < rightDate ? -1 : 1));
 }
 

@@ -104,6 +104,11 @@ describe('limits', () => {
     expect(readRefusalMessage(createWideFile(201))).toContain('more than 200 columns');
   });
 
+  it('refuses notes that exceed 5,000 characters once joined', () => {
+    const text = `date,pain,note,remarks\n2026-11-02,5,${'a'.repeat(2500)},${'b'.repeat(2500)}`;
+    expect(readRefusalMessage(text)).toContain('The notes for 2026-11-02 (evening) add up to more than');
+  });
+
   it('refuses 500,001 rows', () => {
     expect(readRefusalMessage(`date,pain\n${'1,1\n'.repeat(500_001)}`)).toContain('more than 500,000 rows');
   });

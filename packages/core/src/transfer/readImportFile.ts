@@ -16,6 +16,7 @@ import { matchDiaryColumns } from './formats/diaryColumns';
 import { createDiaryReader, isRatingColumn } from './formats/diaryReader';
 import { createVisibleReader } from './formats/visibleReader';
 import type { FormatReader, ImportFile, ImportOptions, ImportQuestion } from './importFile';
+import { assertJoinedNotesFit } from './joinedNotes';
 import { catchRefusal, RefusalError, type Refusal } from './refusal';
 
 const SUMMARY_LABEL_PATTERN = /^((grand|sub|weekly|monthly) ?)?(totals?|sum|averages?|avg|mean|median):?$/i;
@@ -43,9 +44,7 @@ function describeMissingHeader(text: string, candidates: readonly CsvHeader[]): 
 function findHeader(text: string): { header: CsvHeader; reader: FormatReader } {
   const candidates = listHeaderCandidates(text);
   for (const header of candidates) {
-    const columns = listColumns(header);
-    const reader =
-      createVisibleReader(columns) ?? createBearableReader(columns) ?? createDiaryReader(columns);
+    const reader = createVisibleReader(header) ?? createBearableReader(header) ?? createDiaryReader(header);
     if (reader) return { header, reader };
   }
   throw new RefusalError(describeMissingHeader(text, candidates));
@@ -73,6 +72,7 @@ function parseImportFile(text: string, options: ImportOptions): ImportFile | Imp
   if (dated.kind === 'question') return dated;
   const content = reader.readRows(dated.rows, options);
   if (content.kind === 'question') return content;
+  assertJoinedNotesFit(content.observations);
 
   return {
     ...content,

@@ -2,7 +2,7 @@ import type { EntryKey, LogTimes } from '../../calendar/diaryTime';
 import { MAX_TAG_LENGTH, normalizeTag } from '../../diary/tags';
 import type { SignalField } from '../../signals/bodySignal';
 import { getCellText, readCell } from '../csv/csvCell';
-import { findColumn, toNameKey, type CsvColumn } from '../csv/csvTable';
+import { findColumn, listColumns, toNameKey, type CsvColumn, type CsvRow } from '../csv/csvTable';
 import type { DatedRow } from '../csv/dateColumn';
 import { createRatingFormat, SIGNAL_FORMATS, SLEEP_HOURS_FORMAT } from '../csv/numberFormats';
 import { readEntryKey } from '../csv/slotColumn';
@@ -96,8 +96,9 @@ function readBearableRow(
   builder.addValue(key, 'Notes', 'note', readNote(row, columns.notes)?.trim());
 }
 
-/** Null unless `columns` is the header of a Bearable export. */
-export function createBearableReader(columns: readonly CsvColumn[]): FormatReader | null {
+/** Null unless `header` is that of a Bearable export. */
+export function createBearableReader(header: CsvRow): FormatReader | null {
+  const columns = listColumns(header);
   const dateColumn = findColumn(columns, 'date formatted') ?? findColumn(columns, 'date');
   const category = findColumn(columns, 'category');
   const amount = findColumn(columns, 'rating/amount');

@@ -2,7 +2,7 @@ import type { LogTimes } from '../../calendar/diaryTime';
 import { MAX_RATING, RATING_FIELDS } from '../../diary/ratings';
 import { dropMissing } from '../../statistics/descriptive';
 import { getCellText, parseCell, quoteText, readCell, type CellFormat } from '../csv/csvCell';
-import type { CsvColumn, CsvRow } from '../csv/csvTable';
+import { listColumns, type CsvRow } from '../csv/csvTable';
 import type { DatedRow } from '../csv/dateColumn';
 import {
   createRatingFormat,
@@ -20,6 +20,7 @@ import {
   SYMPTOMS_FORMAT,
   TYPED_TAGS_FORMAT,
 } from '../csv/textFormats';
+import { groupByKey } from '../groupByKey';
 import type { FormatReader, Observation, ObservedValues } from '../importFile';
 import { RefusalError } from '../refusal';
 import {
@@ -86,13 +87,9 @@ function assertNoConflictingRows(
   columns: readonly DiaryColumn<DiaryField>[],
 ): void {
   const keyColumns = columns.filter((column) => !isValueColumn(column));
-  const rowsByKey = new Map<string, DatedRow[]>();
-  for (const row of rows) {
-    const key = keyColumns.map((column) => getCellText(row, column).toLowerCase()).join('\n');
-    const group = rowsByKey.get(key) ?? [];
-    group.push(row);
-    rowsByKey.set(key, group);
-  }
+  const rowsByKey = groupByKey(rows, (row) =>
+    keyColumns.map((column) => getCellText(row, column).toLowerCase()).join('\n'),
+  );
 
   const duplicateGroups = [...rowsByKey.values()].filter((group) => group.length > 1);
   for (const column of columns.filter(isValueColumn)) {
@@ -141,13 +138,14 @@ function describeConversion(rows: readonly CsvRow[], ratingColumn: DiaryColumn):
   return hasFraction ? `${subject} are rounded to whole numbers.` : null;
 }
 
-/** Null unless `columns` has a date and a rating. */
-export function createDiaryReader(columns: readonly CsvColumn[]): FormatReader | null {
+/** Null unless `header` has a date and a rating. */
+export function createDiaryReader(header: CsvRow): FormatReader | null {
+  const columns = listColumns(header);
   const diaryColumns = matchDiaryColumns(columns);
   const dateColumn = diaryColumns.find(({ field }) => field === 'date');
   if (!dateColumn || !diaryColumns.some(isRatingColumn)) return null;
 
-  const isExport = Object.values(DIARY_HEADINGS).every((heading, index) => columns[index]?.name === heading);
+  const isExport = Object.values(DIARY_HEADINGS).every((heading, index) => header.cells[index] === heading);
   const matchedIndexes = new Set(diaryColumns.map(({ index }) => index));
   const unmatchedColumns = columns.filter(({ index, name }) => name !== '' && !matchedIndexes.has(index));
 

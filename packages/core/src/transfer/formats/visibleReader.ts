@@ -2,7 +2,7 @@ import type { EntryKey } from '../../calendar/diaryTime';
 import { MAX_RATING } from '../../diary/ratings';
 import { PERIOD_TAG } from '../../diary/tags';
 import { getCellText, readCell, type CellFormat } from '../csv/csvCell';
-import { findColumn, toNameKey, type CsvColumn } from '../csv/csvTable';
+import { findColumn, listColumns, toNameKey, type CsvColumn, type CsvRow } from '../csv/csvTable';
 import type { DatedRow } from '../csv/dateColumn';
 import { createNumberFormat, createRatingFormat, SIGNAL_FORMATS } from '../csv/numberFormats';
 import { readNote } from '../csv/textFormats';
@@ -83,8 +83,9 @@ function readVisibleRow(row: DatedRow, columns: VisibleColumns, builder: Content
   }
 }
 
-/** Null unless `columns` is the header of a Visible export. */
-export function createVisibleReader(columns: readonly CsvColumn[]): FormatReader | null {
+/** Null unless `header` is that of a Visible export. */
+export function createVisibleReader(header: CsvRow): FormatReader | null {
+  const columns = listColumns(header);
   const dateColumn = findColumn(columns, 'observation_date');
   const name = findColumn(columns, 'tracker_name');
   const category = findColumn(columns, 'tracker_category');
