@@ -41,7 +41,7 @@ const HELPED_TAGS_BY_FLARE = [['heat', 'rest'], ['heat', 'gentle movement'], [],
 const PROFILE: Profile = {
   usualPain: 3.8,
   usualSteps: 6000,
-  usualSleepHours: 6.9,
+  usualSleepHours: 6.7,
   driftDeviation: 0.35,
   dailyDeviation: 0.55,
   dailyPersistence: 0.4,

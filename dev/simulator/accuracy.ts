@@ -1,4 +1,6 @@
 import { addDays, getRangeEndingOn, isInRange, type Day } from '@quiltday/core/calendar/day';
+import { EXPERIMENT_DAY_COUNT, type Experiment } from '@quiltday/core/insights/experiments/experiment';
+import { computeExperimentResult } from '@quiltday/core/insights/experiments/experimentResult';
 import { isWarningScore, listPastScores, ROUGH_DAY_MARGIN } from '@quiltday/core/insights/forecast/forecast';
 import type { History } from '@quiltday/core/insights/history';
 import { PAIN_MEDIAN_DAY_COUNT } from '@quiltday/core/insights/painMedian';
@@ -65,6 +67,33 @@ export function measureDetectionRate(random: Random, cohort: Cohort, trigger: Tr
       );
     }),
   );
+}
+
+/** The shares of experiments with no real effect that get a "clearly" and a "possibly" verdict. */
+export function measureChanceVerdictRates(
+  random: Random,
+  personCount: number,
+): { clearly: number; possibly: number } {
+  const startDate = getRangeEndingOn(LAST_DAY, EXPERIMENT_DAY_COUNT).start;
+  const experiment: Experiment = {
+    id: 'simulated',
+    tag: 'caffeine',
+    metric: 'pain',
+    startDate,
+    abandonedOn: null,
+  };
+  const verdicts = Array.from({ length: personCount }, () => {
+    const { summaries } = simulatePerson(random, 2 * EXPERIMENT_DAY_COUNT, { missedDayProbability: 0 });
+    return computeExperimentResult(experiment, summaries, addDays(LAST_DAY, 1)).verdict;
+  });
+  return {
+    clearly: computeShare(
+      verdicts.map((verdict) => verdict === 'clearlyBetter' || verdict === 'clearlyWorse'),
+    ),
+    possibly: computeShare(
+      verdicts.map((verdict) => verdict === 'possiblyBetter' || verdict === 'possiblyWorse'),
+    ),
+  };
 }
 
 /** Each of three triggers in two people out of five. */

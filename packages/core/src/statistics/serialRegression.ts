@@ -85,6 +85,17 @@ function fitModel(observations: readonly Observation[], { persistence, serialSha
 }
 
 /**
+ * A predictor that seldom changes cannot be told apart from a trend, so at most the two observations
+ * around each change count.
+ */
+function countDegreesOfFreedom(observations: readonly Observation[]): number {
+  const changeCount = observations.filter(
+    ({ predictor }, index) => index > 0 && predictor !== observations[index - 1]?.predictor,
+  ).length;
+  return Math.min(observations.length - PARAMETER_COUNT, 2 * changeCount);
+}
+
+/**
  * Regresses the response on the predictor with serially correlated errors, and tests the slope against
  * zero (two-sided). A short series cannot identify its error model, so results are averaged over
  * ERROR_MODELS by likelihood. `observations` needs more than four items and a predictor that varies.
@@ -97,7 +108,7 @@ export function fitSerialRegression(observations: readonly Observation[]): { slo
     computeSum(fits.map((fit) => getWeight(fit) * getValue(fit))) / computeSum(fits.map(getWeight));
 
   const slope = averageFits((fit) => fit.slope);
-  const degreesOfFreedom = observations.length - PARAMETER_COUNT;
+  const degreesOfFreedom = countDegreesOfFreedom(observations);
   const tailProbability = averageFits((fit) =>
     computeTCdf((-Math.sign(slope) * fit.slope) / fit.standardError, degreesOfFreedom),
   );

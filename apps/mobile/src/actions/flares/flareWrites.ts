@@ -12,19 +12,25 @@ import type { Database } from '@quiltday/storage/store';
 import type { ActionContext } from '../actionContext';
 import { loadFlares } from './loadFlares';
 
-/** Starts a flare today. One that the person ended earlier today continues instead. */
+async function hasOngoingFlare(db: Database, today: Day): Promise<boolean> {
+  return (await loadFlares(db, today)).some((flare) => flare.endDate === null);
+}
+
+/** Starts a flare today, unless one is ongoing. One that the person ended earlier today continues instead. */
 export function startFlare({ store, clock }: ActionContext): Promise<void> {
   const date = getDiaryDate(clock.getTime());
   return store.write(async (db) => {
     await deleteFlareMark(db, { date, kind: 'ended' });
-    await insertFlareMark(db, { date, kind: 'started' });
+    if (!(await hasOngoingFlare(db, date))) await insertFlareMark(db, { date, kind: 'started' });
   });
 }
 
-/** Makes today the last day of the ongoing flare. */
+/** Makes today the last day of the ongoing flare, if there is one. */
 export function endFlare({ store, clock }: ActionContext): Promise<void> {
   const date = getDiaryDate(clock.getTime());
-  return store.write((db) => insertFlareMark(db, { date, kind: 'ended' }));
+  return store.write(async (db) => {
+    if (await hasOngoingFlare(db, date)) await insertFlareMark(db, { date, kind: 'ended' });
+  });
 }
 
 /** Undoes `endFlare` for a `flare` with `isEndedManually`. */
@@ -35,7 +41,7 @@ export async function reopenFlare(
   if (endDate !== null) await store.write((db) => deleteFlareMark(db, { date: endDate, kind: 'ended' }));
 }
 
-/** Undoes `startFlare` for a `flare` with `isStartedManually`. Days that meet the flare rule remain a flare. */
+/** Removes both marks of a `flare` with `isStartedManually`. Days that meet the flare rule remain a flare. */
 export function removeFlareStart(
   { store }: ActionContext,
   { startDate, endDate }: Pick<Flare, 'startDate' | 'endDate'>,

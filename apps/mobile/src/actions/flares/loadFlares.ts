@@ -1,4 +1,4 @@
-import { isInRange, type Day, type DayRange } from '@quiltday/core/calendar/day';
+import { EARLIEST_DAY, isInRange, type Day, type DayRange } from '@quiltday/core/calendar/day';
 import { findFlares } from '@quiltday/core/insights/flares/findFlares';
 import { getFlareRange, isFlareInRange, type Flare } from '@quiltday/core/insights/flares/flare';
 import { countHelpedTags, listHelpedOptions, type HelpedCount } from '@quiltday/core/insights/flares/helped';
@@ -7,8 +7,6 @@ import { gateDatedItems, isDayLocked, type GatedList, type Tier } from '@quiltda
 import { getFlareAnnotations } from '@quiltday/storage/queries/flares';
 import { getHistory, listDailyValues } from '@quiltday/storage/queries/history';
 import type { Database } from '@quiltday/storage/store';
-
-const EARLIEST_DAY: Day = '0000-01-01';
 
 /** `visibleItems` is newest first. `helpedCounts` covers locked flares too. */
 export type FlareList = GatedList<Flare> & { helpedCounts: HelpedCount[] };

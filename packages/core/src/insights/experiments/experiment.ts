@@ -9,6 +9,7 @@ export const EXPERIMENT_DAY_COUNT = 14;
 
 /** Words that mark a tag as a medication even when no such medication is stored. */
 const MEDICATION_WORD_PATTERN = /^(med|medication|medicine|pill|tablet|painkiller|dose|drug|prescription)s?$/;
+const MIN_KEYWORD_LENGTH = 4;
 
 /** What the person chooses: a tag to leave out and a rating to watch. */
 export interface ExperimentPlan {
@@ -43,17 +44,18 @@ function splitWords(text: string): string[] {
     .filter((word) => word !== '');
 }
 
+/** The words by which a tag can refer to a medication. Short later words, as in "Vitamin A", are too common. */
+function listNameKeywords(medicationName: string): string[] {
+  return splitWords(medicationName).filter((word, index) => index === 0 || word.length >= MIN_KEYWORD_LENGTH);
+}
+
 /** Stopping a medication can be dangerous and a period is not a choice, so neither can be left out. */
 export function canTestTag(tag: string, medicationNames: readonly string[]): boolean {
-  const tagWords = splitWords(tag);
-  const namesMedication = medicationNames.map(splitWords).some(
-    // "extra naproxen" and "sodium" both name "Naproxen sodium".
-    (nameWords) =>
-      tagWords.includes(nameWords[0] ?? '') || tagWords.every((word) => nameWords.includes(word)),
+  const keywords = medicationNames.flatMap(listNameKeywords);
+  const isMedication = splitWords(tag).some(
+    (word) => keywords.includes(word) || MEDICATION_WORD_PATTERN.test(word),
   );
-  return (
-    tag !== PERIOD_TAG && !namesMedication && !tagWords.some((word) => MEDICATION_WORD_PATTERN.test(word))
-  );
+  return tag !== PERIOD_TAG && !isMedication;
 }
 
 export const experimentPlanSchema = z.object({

@@ -18,7 +18,9 @@ export interface FlareDescription {
 function describeDates({ startDate, endDate }: Flare, today: Day): string {
   const start = formatPastDay(startDate, today);
   if (endDate === null) return `since ${start}`;
-  return endDate === startDate ? start : `${start} to ${formatPastDay(endDate, today)}`;
+  if (endDate === startDate) return start;
+  // The start shows its year only when that differs from the end's.
+  return `${formatPastDay(startDate, endDate)} to ${formatPastDay(endDate, today)}`;
 }
 
 function describePeak({ peakPain, medianPain }: Flare): string {

@@ -1,7 +1,7 @@
 import type { DaySummary } from '../../diary/daySummary';
 import { BASELINE_DAY_COUNT, computeBaseline, getSignalFlag, type SignalFlag } from '../../signals/baseline';
 import type { SignalField } from '../../signals/bodySignal';
-import { computeQuantile, dropMissing } from '../../statistics/descriptive';
+import { computeMedian, computeQuantile, dropMissing } from '../../statistics/descriptive';
 import type { HistoryDay } from '../history';
 
 export const MEASURED_FACTORS = [
@@ -27,6 +27,7 @@ export interface FactorSeries {
 }
 
 const OUTER_FRACTION = 1 / 3;
+const LOW_MEDIAN_STEPS = 4000;
 
 export function toTagFactor(tag: string): TagFactor {
   return `${TAG_PREFIX}${tag}`;
@@ -73,6 +74,11 @@ function splitOuterThird(
   return { cutoff, presence: values.map((value) => (value === null ? null : isOuter(value, cutoff))) };
 }
 
+/** A unit of 500 steps is too coarse for a person who walks little. */
+function getStepsUnit(steps: readonly (number | null)[]): number {
+  return (computeMedian(dropMissing(steps)) ?? 0) < LOW_MEDIAN_STEPS ? 100 : 500;
+}
+
 function listFlagPresence(
   days: readonly HistoryDay[],
   field: SignalField,
@@ -99,7 +105,7 @@ export function listFactorSeries(days: readonly HistoryDay[]): FactorSeries[] {
   return [
     { factor: 'shortSleep', ...splitOuterThird(sleepHours, 'under', 0.5) },
     { factor: 'poorSleep', ...splitOuterThird(sleepQuality, 'under', 1) },
-    { factor: 'steps', ...splitOuterThird(steps, 'over', 500) },
+    { factor: 'steps', ...splitOuterThird(steps, 'over', getStepsUnit(steps)) },
     { factor: 'pressureSwing', ...splitOuterThird(swings, 'over', 1) },
     { factor: 'hrv', cutoff: null, presence: listFlagPresence(days, 'hrvMs', 'low') },
     { factor: 'restingHr', cutoff: null, presence: listFlagPresence(days, 'restingHr', 'high') },
