@@ -14,6 +14,9 @@ export interface DayRange {
 
 export const daySchema = z.iso.date();
 
+/** The start of a range that has no lower bound. */
+export const EARLIEST_DAY: Day = '0001-01-01';
+
 export const MS_PER_DAY = 86_400_000;
 
 /** Days since 1970-01-01. UTC arithmetic makes the result independent of time zone and DST. */

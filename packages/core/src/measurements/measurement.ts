@@ -38,23 +38,6 @@ export const SUGGESTED_MEASUREMENT_TYPES: readonly MeasurementTypeDefinition[] =
   { name: 'Blood pressure', unit: 'mmHg', hasSecondValue: true, dailyAggregation: 'last' },
 ];
 
-/** One reading for each date. `measurements` must be in chronological order. */
-export function aggregateByDay(
-  type: MeasurementTypeDefinition,
-  measurements: readonly DailyReading[],
-): DailyReading[] {
-  const readings = new Map<Day, DailyReading>();
-  for (const { date, value, value2 } of measurements) {
-    const total = type.dailyAggregation === 'sum' ? readings.get(date) : undefined;
-    readings.set(date, {
-      date,
-      value: value + (total?.value ?? 0),
-      value2: value2 === null ? null : value2 + (total?.value2 ?? 0),
-    });
-  }
-  return [...readings.values()];
-}
-
 /** "72.5 kg", "120/80 mmHg". */
 export function formatReading({ value, value2 }: Reading, unit: string, fractionDigits: number = 3): string {
   const values = value2 === null ? [value] : [value, value2];

@@ -1,6 +1,6 @@
 import type { DayRange } from '@quiltday/core/calendar/day';
 import type { DailyReading, Measurement, MeasurementType } from '@quiltday/core/measurements/measurement';
-import { and, between, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, lt, max, sql, type SQL } from 'drizzle-orm';
 import { splitIntoBatches } from '../batches';
 import { measurements, measurementTypes } from '../schema/measurements';
 import type { Database } from '../store';
@@ -35,6 +35,29 @@ export function listMeasurements(db: Database, typeId: string, range: DayRange):
     .from(measurements)
     .where(buildRangeCondition(typeId, range))
     .orderBy(measurements.date, measurements.at);
+}
+
+/** One reading for each date, oldest first: the sum or the last of its measurements, as `type` specifies. */
+export async function listDailyReadings(
+  db: Database,
+  type: MeasurementType,
+  range: DayRange,
+): Promise<DailyReading[]> {
+  const { date, value, value2, at } = measurements;
+  const isSum = type.dailyAggregation === 'sum';
+  const rows = await db
+    .select({
+      date,
+      value: isSum ? sql<number>`sum(${value})` : value,
+      value2: isSum ? sql<number | null>`sum(${value2})` : value2,
+      // With max() in the select list, SQLite takes unaggregated columns from the row that has the maximum.
+      lastAt: max(at),
+    })
+    .from(measurements)
+    .where(buildRangeCondition(type.id, range))
+    .groupBy(date)
+    .orderBy(date);
+  return rows.map(({ lastAt, ...reading }) => reading);
 }
 
 export async function hasMeasurementsBefore(db: Database, typeId: string, range: DayRange): Promise<boolean> {
