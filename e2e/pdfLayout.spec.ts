@@ -64,10 +64,10 @@ function findMisplacedText(page: Page) {
   });
 }
 
+test.use({ viewport: { width: 816, height: 1123 }, isMobile: false });
+
 for (const paperSize of PAPER_SIZES) {
   test.describe(`the PDF on ${paperSize}`, () => {
-    test.use({ viewport: { width: 816, height: 1123 }, isMobile: false });
-
     for (const [reportName, report] of Object.entries(REPORTS)) {
       test(`is one page for ${reportName}, at Android's and iOS's print scale`, async ({ page }) => {
         await page.setContent(buildReportHtml(report, paperSize));
@@ -90,6 +90,13 @@ for (const paperSize of PAPER_SIZES) {
     });
   });
 }
+
+test('the PDF stays one page even when its text overflows', async ({ page }) => {
+  await page.setContent(buildReportHtml(createCrowdedReport(), 'Letter'));
+  await page.addStyleTag({ content: 'body { letter-spacing: 0.5em; }' });
+  expect(await findMisplacedText(page)).toContain('and 9 more');
+  expect(countPdfPages(await page.pdf({ format: 'Letter', scale: WEBKIT_PRINT_SCALE }))).toBe(1);
+});
 
 test('the PDF prints a medication name that contains markup as typed', async ({ page }) => {
   await page.setContent(buildReportHtml(createTypicalReport(), 'A4'));

@@ -2,7 +2,7 @@ import type { BriefRequest } from '@quiltday/contracts/brief';
 import type { BriefContent } from '@quiltday/core/report/brief/brief';
 import type { BriefFailure } from '@quiltday/core/report/brief/describeBrief';
 
-export type BriefServiceResult =
+type BriefServiceResult =
   { kind: 'generated'; content: BriefContent } | { kind: 'failed'; reason: BriefFailure };
 
 export interface BriefService {

@@ -60,7 +60,7 @@ describe('the headline', () => {
   it('totals the days of several flares', () => {
     const flares = [{ ...FLARE, start: '2026-12-10', end: '2026-12-11', isOngoing: false }, FLARE];
     expect(describeHeadline(summarizeRecords({ flares }))).toContain(
-      '2 flares (one ongoing), covering 6 days.',
+      'Two flares (one ongoing), covering 6 days.',
     );
   });
 });
@@ -85,6 +85,13 @@ describe('a key number', () => {
       comparison: 'Up 0.8 from 4.2 (26 days)',
       trend: 'worse',
     });
+  });
+
+  it.each([
+    [-0.4, null],
+    [-0.5, 'better'],
+  ])('gives a pain difference of %s the trend %s', (difference, trend) => {
+    expect(describeMetric({ metric: 'pain', ...RISING_MEANS, difference }).trend).toBe(trend);
   });
 
   it('treats a rise in sleep quality as better', () => {

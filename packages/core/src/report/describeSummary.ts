@@ -10,6 +10,10 @@ import type { MetricSummary, PeriodSummary, ReportMetric, ScoreSummary } from '.
 
 const METRIC_LABELS: Record<ReportMetric, string> = { ...RATING_LABELS, sleepHours: 'Sleep' };
 const HIGHER_IS_BETTER_METRICS: readonly ReportMetric[] = ['sleepQuality', 'sleepHours'];
+/** A smaller difference of means is stated but not highlighted. This is not a clinical threshold. */
+const MIN_TREND_DIFFERENCE = 0.5;
+/** The flare count follows a number in the headline, so it is spelled out. */
+const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
 /** One figure for large type. */
 export interface KeyNumber {
@@ -23,7 +27,7 @@ export interface KeyNumber {
   basis: string;
   /** "Down 0.4 from 5.2 (26 days)". Null when there is nothing to compare with. */
   comparison: string | null;
-  /** Null when there is no change, or when a score's change is not meaningful. */
+  /** Null when a mean has barely moved, or when a score's change is not meaningful. */
   trend: 'better' | 'worse' | null;
 }
 
@@ -57,7 +61,8 @@ function describeFlares({ flares, flareDayCount }: PeriodSummary): string {
   const isOngoing = flares.some((flare) => flare.isOngoing);
   const days = `covering ${formatCount(flareDayCount, 'day')}`;
   if (flares.length === 1) return `One ${isOngoing ? 'ongoing flare' : 'flare'}, ${days}.`;
-  return `${formatNumber(flares.length)} flares${isOngoing ? ' (one ongoing)' : ''}, ${days}.`;
+  const count = COUNT_WORDS[flares.length - 1] ?? formatNumber(flares.length);
+  return `${count} flares${isOngoing ? ' (one ongoing)' : ''}, ${days}.`;
 }
 
 /** "Pain averaged 4.8 of 10, down from 5.2. One flare, covering 4 days." */
@@ -76,7 +81,6 @@ function describeDifference(
 }
 
 function getTrend(worsening: number): KeyNumber['trend'] {
-  if (worsening === 0) return null;
   return worsening > 0 ? 'worse' : 'better';
 }
 
@@ -91,10 +95,11 @@ export function describeMetric({ metric, current, previous, difference }: Metric
     basis: `Average of ${formatCount(current.dayCount, 'day')}`,
   };
   if (!previous || difference === null) return keyNumber;
+  const worsening = HIGHER_IS_BETTER_METRICS.includes(metric) ? -difference : difference;
   return {
     ...keyNumber,
     comparison: `${describeDifference(difference, previous.mean, formatMean)} (${formatCount(previous.dayCount, 'day')})`,
-    trend: getTrend(HIGHER_IS_BETTER_METRICS.includes(metric) ? -difference : difference),
+    trend: Math.abs(difference) >= MIN_TREND_DIFFERENCE ? getTrend(worsening) : null,
   };
 }
 

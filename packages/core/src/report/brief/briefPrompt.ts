@@ -31,7 +31,7 @@ Return three fields:
 
 Use only numbers that appear in the document, exactly as they appear. Do not calculate, round, convert or estimate, and do not number the list items: a brief that contains any other number is discarded. Write dates with the month's name.
 
-Null means not recorded, which differs from zero. Say so when a mean rests on few days. A pattern is an association, so write "after" or "with" and never claim a cause. Do not diagnose, and do not recommend starting, stopping or changing a treatment. Write plain, kind British English with no Markdown.`;
+Null means not recorded, which differs from zero. Say so when a mean rests on few days. A flare's dates and length cover only its part within the period. A pattern is an association, so write "after" or "with" and never claim a cause. Do not diagnose, and do not recommend starting, stopping or changing a treatment. Write plain, kind British English with no Markdown.`;
 
 const SYMPTOM_SCALE = `0 to ${MAX_RATING}, higher is worse`;
 

@@ -28,7 +28,7 @@ export const BRIEF_FAILURE_MESSAGES = {
 export type BriefFailure = keyof typeof BRIEF_FAILURE_MESSAGES;
 
 /** The text of the consent sheet. */
-export interface BriefDisclosure {
+interface BriefDisclosure {
   sentItems: string[];
   notSent: string;
   recipients: string;

@@ -79,7 +79,7 @@ function countMedicationLines(medication: ReportMedication): number {
 
 function countDoseChangeLines({ date, medicationName, description }: ReportDoseChange): number {
   return estimateLineCount(
-    `${formatDay(date, 'short')} ${medicationName} ${description}`,
+    `${formatDay(date, 'short')} ${medicationName} · ${description}`,
     CHART_WIDTH - LIST_INDENT,
   );
 }

@@ -15,19 +15,27 @@ function renderHeading(title: string, note: Markup | string | null = null): Mark
   return markup`<div class="heading row"><h2>${title}</h2><span class="small">${note}</span></div>`;
 }
 
-/** The last line of a list: `emptyText`, or "and 9 more" with `omittedNames` when they fit on that line. */
+function describeOmitted({ omittedItems }: FittedList<unknown>): string {
+  return `and ${formatNumber(omittedItems.length)} more`;
+}
+
+/** Includes the names when they fit on one line. */
+function describeOmittedMedications(medications: PagePlan['medications']): string {
+  const names = medications.omittedItems.map(({ name, isStopped }) =>
+    isStopped ? `${name} (stopped)` : name,
+  );
+  const text = `${describeOmitted(medications)}: ${names.join(', ')}`;
+  return estimateLineCount(text, SHEET_WIDTH) === 1 ? text : describeOmitted(medications);
+}
+
+/** The line that follows a list that is empty or incomplete. */
 function renderListEnd(
   list: FittedList<unknown>,
   emptyText: string,
-  omittedNames: readonly string[] = [],
+  omittedText: string = describeOmitted(list),
 ): Markup | null {
-  if (list.omittedItems.length === 0) {
-    return list.items.length === 0 ? markup`<p class="muted">${emptyText}</p>` : null;
-  }
-  const countText = `and ${formatNumber(list.omittedItems.length)} more`;
-  const namesText = `${countText}: ${omittedNames.join(', ')}`;
-  const canListNames = omittedNames.length > 0 && estimateLineCount(namesText, SHEET_WIDTH) === 1;
-  return markup`<p class="muted">${canListNames ? namesText : countText}</p>`;
+  if (list.omittedItems.length > 0) return markup`<p class="muted">${omittedText}</p>`;
+  return list.items.length === 0 ? markup`<p class="muted">${emptyText}</p>` : null;
 }
 
 export function renderMeans({ metrics }: PeriodSummary): Markup {
@@ -45,14 +53,14 @@ export function renderMeans({ metrics }: PeriodSummary): Markup {
 export function renderChartSection(summary: PeriodSummary, { doseChanges, chartHeight }: PagePlan): Markup {
   const items = doseChanges.items.map(
     ({ date, medicationName, description }) => markup`<li>
-      ${renderSymbolIcon('doseChange')}${formatDay(date, 'short')} <b><bdi>${medicationName}</bdi></b> ${description}
+      ${renderSymbolIcon('doseChange')}${formatDay(date, 'short')} <b><bdi>${medicationName}</bdi></b> · ${description}
     </li>`,
   );
   return markup`<section class="chart">
     ${renderHeading('Daily pain', renderChartLegend())}
     ${renderChart(summary, chartHeight)}
     <ul class="dose-changes">${items}</ul>
-    ${renderListEnd(doseChanges, 'No dose changes in this period.')}
+    ${renderListEnd(doseChanges, 'No dose changes in this period.', `${describeOmitted(doseChanges)}, marked on the chart`)}
   </section>`;
 }
 
@@ -98,13 +106,10 @@ export function renderMedications({ medications }: PagePlan): Markup {
       <p>${describeMedicationUse(medication)}</p>
     </li>`,
   );
-  const omittedNames = medications.omittedItems.map(({ name, isStopped }) =>
-    isStopped ? `${name} (stopped)` : name,
-  );
   return markup`<section class="medications">
     ${renderHeading('Medications')}
     <ul>${items}</ul>
-    ${renderListEnd(medications, 'None recorded in this period.', omittedNames)}
+    ${renderListEnd(medications, 'None recorded in this period.', describeOmittedMedications(medications))}
   </section>`;
 }
 

@@ -37,7 +37,7 @@ export function renderStylesheet(paperSize: PaperSize, itemPadding: number): Mar
     .better { color: ${colors.good}; }
     .worse { color: ${colors.caution}; }
 
-    h1, h2, .headline, .value { font-family: Palatino, Georgia, serif; font-weight: 700; white-space: nowrap; }
+    h1, h2, .headline, .value { font-family: Palatino, Georgia, serif; font-weight: 700; }
     header { height: 42px; align-items: center; }
     header > div { flex: 1; margin-left: 10px; }
     h1 { font-size: 20px; line-height: 24px; color: ${colors.accent}; }
