@@ -1,0 +1,46 @@
+import { describeRating, RATING_LABELS, type RatingField } from '@quiltday/core/diary/ratings';
+import { memo, useCallback, type ReactNode } from 'react';
+import { useTheme } from '../contexts/ThemeContext';
+import { Column, Row } from './Layout';
+import { RatingScale } from './RatingScale';
+import { Caption, Text } from './Text';
+
+interface SymptomBandProps {
+  field: RatingField;
+  value: number | null;
+  /** Whether Bad day filled in the value. */
+  isFilled?: boolean;
+  onSelect: (field: RatingField, rating: number) => void;
+}
+
+export const SymptomBand = memo(function SymptomBand({
+  field,
+  value,
+  isFilled = false,
+  onSelect,
+}: SymptomBandProps): ReactNode {
+  const { hasLargeButtons } = useTheme();
+  const isSleep = field === 'sleepQuality';
+  const selectRating = useCallback((rating: number) => onSelect(field, rating), [field, onSelect]);
+  return (
+    <Column gap="xs">
+      <Row spread wrap gap="none">
+        <Text preset="strong">{RATING_LABELS[field]}</Text>
+        {value === null ? (
+          <Caption>{isSleep ? '0 awful · 10 refreshing' : '0 none · 10 worst'}</Caption>
+        ) : (
+          <Text>
+            <Text preset="strong">{value}</Text> · {isFilled ? 'From Bad day' : describeRating(field, value)}
+          </Text>
+        )}
+      </Row>
+      <RatingScale
+        label={RATING_LABELS[field]}
+        value={value}
+        onSelect={selectRating}
+        isReversed={isSleep}
+        isLarge={hasLargeButtons}
+      />
+    </Column>
+  );
+});

@@ -1,0 +1,70 @@
+import { isDayLogged, listSlotRatings } from '@quiltday/core/diary/diaryDay';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Fill, Row } from '../Layout';
+import { Notice } from '../Notice';
+import { Caption } from '../Text';
+import type { CheckInProps } from './CheckInCard';
+import { ClearSheet } from './ClearSheet';
+
+export function CheckInFooter({ editor, selection }: CheckInProps): ReactNode {
+  const navigation = useNavigation();
+  const [isClearing, setIsClearing] = useState(false);
+  const { diaryDay, lastChange, isSaving } = editor;
+  const { entryKey } = selection;
+  const hasRatings = listSlotRatings(diaryDay, entryKey.slot).length > 0;
+  const statusColor = isSaving ? 'muted' : 'good';
+
+  const saveTooUnwell = (value: boolean): void =>
+    editor.saveEdits(selection.getTargetKey().date, [{ kind: 'tooUnwell', value }]);
+
+  return (
+    <>
+      {diaryDay.tooUnwell && (
+        <Notice tone="good" text="Marked as too unwell to log. It will not break a streak." />
+      )}
+      <Row wrap gap="none" style={styles.footer}>
+        {hasRatings && (
+          <Row gap="xs" style={styles.status}>
+            <Icon icon={Check} color={statusColor} size={16} />
+            <Caption color={statusColor}>{isSaving ? 'Saving' : 'Saved'}</Caption>
+          </Row>
+        )}
+        {!isDayLogged(diaryDay) && (
+          <Button
+            variant="text"
+            label={diaryDay.tooUnwell ? 'Remove mark' : 'Too unwell to log'}
+            onPress={() => saveTooUnwell(!diaryDay.tooUnwell)}
+          />
+        )}
+        {lastChange && (
+          <Button
+            variant="text"
+            label="Undo"
+            accessibleName="Undo last change"
+            onPress={() => editor.undoChange(lastChange)}
+          />
+        )}
+        {hasRatings && <Button variant="text" label="Clear" onPress={() => setIsClearing(true)} />}
+        <Fill />
+        <Button
+          variant="text"
+          label="Add detail"
+          trailingIcon={ChevronRight}
+          onPress={() => navigation.navigate('EntryDetail', selection.getTargetKey())}
+        />
+      </Row>
+      {isClearing && <ClearSheet editor={editor} entryKey={entryKey} onClose={() => setIsClearing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: -6, columnGap: 8 },
+  status: { minWidth: 66 },
+});

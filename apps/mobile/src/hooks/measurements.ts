@@ -1,0 +1,24 @@
+import {
+  deleteMeasurement,
+  deleteMeasurementType,
+  listMeasurementTypes,
+} from '@quiltday/storage/queries/measurements';
+import {
+  loadMeasurementHistories,
+  saveReading,
+  saveTypeDefinition,
+} from '../actions/measurements/measurementActions';
+import { createActionHook, createWriteHook } from './createActionHook';
+import { createReadHook } from './createQueryHook';
+
+export type { MeasurementHistory } from '../actions/measurements/measurementActions';
+
+export const useMeasurementTypes = createReadHook('measurementTypes', listMeasurementTypes);
+export const useMeasurementHistories = createReadHook('measurementHistories', loadMeasurementHistories, {
+  keepsPreviousData: true,
+});
+
+export const useSaveMeasurementType = createActionHook(saveTypeDefinition);
+export const useSaveReading = createActionHook(saveReading);
+export const useDeleteMeasurement = createWriteHook(deleteMeasurement);
+export const useDeleteMeasurementType = createWriteHook(deleteMeasurementType);

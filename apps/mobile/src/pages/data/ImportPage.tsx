@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { StackScreen } from '../../components/StackScreen';
+import { Text } from '../../components/Text';
+import { usePickTextFile, useReadImportFile } from '../../hooks/transfer';
+import { ImportPreviewCards } from './ImportPreviewCards';
+import type { Refusal } from '@quiltday/core/transfer/refusal';
+
+export function ImportPage(): ReactNode {
+  const [pickRefusal, setPickRefusal] = useState<Refusal | null>(null);
+  const readFile = useReadImportFile();
+  const pickFile = usePickTextFile((picked) => {
+    setPickRefusal(picked.kind === 'refused' ? picked : null);
+    if (picked.kind === 'picked') readFile.run(picked.text, {});
+  });
+  const reading = readFile.result;
+  const outcome = pickRefusal ?? reading?.outcome;
+
+  if (outcome?.kind === 'content') {
+    return (
+      <StackScreen title="Import a diary">
+        <ImportPreviewCards file={outcome} />
+        <Button variant="text" label="Choose another file" onPress={pickFile.run} />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen title="Import a diary">
+      <EmptyState message="Choose a CSV file from Visible, Bearable, Quiltday or your own spreadsheet. Nothing you have logged will be overwritten.">
+        <Button
+          label="Choose a file"
+          isBusy={pickFile.isPending || readFile.isPending}
+          onPress={pickFile.run}
+        />
+      </EmptyState>
+      {outcome?.kind === 'refused' && (
+        <Card>
+          <Notice tone="danger" text={outcome.message} />
+        </Card>
+      )}
+      {outcome?.kind === 'question' && reading && (
+        <Card title="One question first">
+          <Text>{outcome.message}</Text>
+          {outcome.options.map(({ label, answer }) => (
+            <Button
+              key={label}
+              variant="soft"
+              label={label}
+              onPress={() => readFile.run(reading.text, { ...reading.answers, ...answer })}
+            />
+          ))}
+        </Card>
+      )}
+    </StackScreen>
+  );
+}

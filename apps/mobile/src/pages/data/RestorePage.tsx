@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { StackScreen } from '../../components/StackScreen';
+import { Caption } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import {
+  useCanUndoRestore,
+  usePickTextFile,
+  usePreviewRestore,
+  usePreviewUndoRestore,
+  useRestoreBackup,
+  useUndoRestore,
+  type RestorePreview,
+  type RestoreResult,
+} from '../../hooks/transfer';
+import type { Refusal } from '@quiltday/core/transfer/refusal';
+import type { PageProps } from '../../types/routes';
+import { RestorePreviewCard } from './RestorePreviewCard';
+
+export function RestorePage({ navigation }: PageProps<'Restore'>): ReactNode {
+  const [selection, setSelection] = useState<{ outcome: RestorePreview | Refusal; isUndo: boolean } | null>(
+    null,
+  );
+  const [progress, setProgress] = useState(0);
+  const canUndo = useCanUndoRestore().data;
+  const previewFile = usePreviewRestore((outcome) => setSelection({ outcome, isUndo: false }));
+  const previewUndo = usePreviewUndoRestore((outcome) => setSelection({ outcome, isUndo: true }));
+  const pickFile = usePickTextFile((picked) => {
+    if (picked.kind === 'picked') previewFile.run(picked.text);
+    if (picked.kind === 'refused') setSelection({ outcome: picked, isUndo: false });
+  });
+
+  function finishRestore({ kind }: RestoreResult): void {
+    showToast(
+      kind === 'restored'
+        ? 'Your diary is restored.'
+        : 'Your diary is restored, but its settings could not be applied.',
+    );
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  const restore = useRestoreBackup(finishRestore);
+  const undo = useUndoRestore(finishRestore);
+
+  if (selection?.outcome.kind === 'preview') {
+    const { backup, summary } = selection.outcome;
+    const action = selection.isUndo ? undo : restore;
+    const footer = (
+      <>
+        {action.isPending && <ProgressBar label="Restoring" value={progress} max={1} />}
+        <Button
+          label="Replace my diary with this"
+          isBusy={action.isPending}
+          onPress={() => action.run(backup, setProgress)}
+        />
+      </>
+    );
+    return (
+      <StackScreen title="Restore" footer={footer}>
+        <RestorePreviewCard summary={summary} />
+        {!selection.isUndo && (
+          <Caption>
+            You can undo this afterwards, from this screen. Your subscription and app lock are not affected.
+          </Caption>
+        )}
+        <Button
+          variant="text"
+          label="Cancel"
+          disabled={action.isPending}
+          onPress={() => setSelection(null)}
+        />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen title="Restore">
+      <EmptyState message="Choose a Quiltday backup file. You will see what it holds before anything changes.">
+        <Button
+          label="Choose a file"
+          isBusy={pickFile.isPending || previewFile.isPending}
+          onPress={pickFile.run}
+        />
+      </EmptyState>
+      {selection?.outcome.kind === 'refused' && (
+        <Card>
+          <Notice tone="danger" text={selection.outcome.message} />
+        </Card>
+      )}
+      {canUndo && (
+        <Button
+          variant="soft"
+          label="Undo the last restore"
+          isBusy={previewUndo.isPending}
+          onPress={previewUndo.run}
+        />
+      )}
+    </StackScreen>
+  );
+}

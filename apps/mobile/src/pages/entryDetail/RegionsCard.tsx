@@ -1,0 +1,53 @@
+import type { EntryKey } from '@quiltday/core/calendar/diaryTime';
+import { describeRegions, getRegionLabel, REGIONS, type Region } from '@quiltday/core/diary/regions';
+import { capitalizeFirst } from '@quiltday/core/text/formatWords';
+import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { CheckboxChips, Chip, toggleValue } from '../../components/Chip';
+import { Disclosure } from '../../components/Disclosure';
+import { Divider, Row } from '../../components/Layout';
+import { Caption } from '../../components/Text';
+import { usePreviousRegions } from '../../hooks/diary';
+import { BodyMap } from './BodyMap';
+
+interface RegionsCardProps {
+  entryKey: EntryKey;
+  regions: readonly Region[];
+  onChange: (regions: readonly Region[]) => void;
+}
+
+const REGION_CHOICES = REGIONS.map((region) => ({
+  value: region,
+  label: capitalizeFirst(getRegionLabel(region)),
+}));
+
+export function RegionsCard({ entryKey, regions, onChange }: RegionsCardProps): ReactNode {
+  const previousRegions = usePreviousRegions(entryKey).data ?? [];
+  const isAllOver = regions.length === REGIONS.length;
+  return (
+    <Card title="Where does it hurt?">
+      <Row wrap>
+        <Chip
+          role="checkbox"
+          label="All over"
+          isSelected={isAllOver}
+          onPress={() => onChange(isAllOver ? [] : REGIONS)}
+        />
+        {previousRegions.length > 0 && (
+          <Chip label="Same as last time" onPress={() => onChange(previousRegions)} />
+        )}
+      </Row>
+      <BodyMap regions={regions} onToggle={(region) => onChange(toggleValue(regions, region))} />
+      <Caption>{regions.length === 0 ? 'Tap where it hurts.' : describeRegions(regions)}</Caption>
+      <Divider />
+      <Disclosure title="Choose from a list">
+        <CheckboxChips
+          label="Painful regions"
+          choices={REGION_CHOICES}
+          values={regions}
+          onChange={onChange}
+        />
+      </Disclosure>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { describeAdherence } from '@quiltday/core/medications/describeMedication';
+import { dropMissing } from '@quiltday/core/statistics/descriptive';
+import type { ReactNode } from 'react';
+import { ConfirmButton } from '../../components/ConfirmButton';
+import { ActionRow } from '../../components/ListRow';
+import { PagedListCard } from '../../components/PagedListCard';
+import { useCancelCourse, type MedicationDetail } from '../../hooks/medications';
+
+export function CoursesCard({
+  courses,
+  periodText,
+}: Pick<MedicationDetail, 'courses'> & { periodText: string }): ReactNode {
+  const cancel = useCancelCourse();
+  return (
+    <PagedListCard
+      title="Dose and schedule over time"
+      items={courses}
+      renderItem={({ id, medicationId, datesText, description, adherence, stopReason, canCancel }) => (
+        <ActionRow
+          key={id}
+          title={datesText}
+          detail={dropMissing([
+            description,
+            adherence && courses.length > 1 ? `${describeAdherence(adherence)}, in the ${periodText}` : null,
+            stopReason ? `Stopped: ${stopReason}` : null,
+          ]).join('\n')}
+        >
+          {canCancel && (
+            <ConfirmButton
+              label="Remove"
+              accessibleName={`Remove the change: ${datesText}`}
+              question="Remove this planned change?"
+              consequence="The dose and schedule before it will carry on."
+              confirmLabel="Remove"
+              onConfirm={() => cancel.run(medicationId, id)}
+            />
+          )}
+        </ActionRow>
+      )}
+    />
+  );
+}

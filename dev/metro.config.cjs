@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+
+// expo-sqlite runs SQLite as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
