@@ -21,11 +21,17 @@ async function readBundle(outputDirectory: string, platform: string): Promise<Bu
   return { platform, sizeBytes: size, sourcePaths: sourceMap.sources };
 }
 
-const bundles = await runInTemporaryDirectory((outputDirectory) => {
+const bundles = await runInTemporaryDirectory((temporaryDirectory) => {
+  const outputDirectory = path.join(temporaryDirectory, 'export');
   const args = ['export', '--source-maps', '--output-dir', outputDirectory];
   for (const platform of PLATFORMS) args.push('--platform', platform);
   if (!CAN_COMPILE_BYTECODE) args.push('--no-bytecode');
-  runExpo('cli', args, APP_DIRECTORY);
+  runExpo('cli', args, APP_DIRECTORY, {
+    // The entry point throws without it. The export never contacts this address.
+    EXPO_PUBLIC_API_URL: 'https://quiltday.invalid',
+    // Metro caches in TMPDIR. A private cache keeps the inlined address out of later builds.
+    TMPDIR: temporaryDirectory,
+  });
   return Promise.all(PLATFORMS.map((platform) => readBundle(outputDirectory, platform)));
 });
 

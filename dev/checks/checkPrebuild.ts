@@ -11,6 +11,9 @@ import { APP_DIRECTORY, ROOT_DIRECTORY, runInTemporaryDirectory } from './projec
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins', 'targets'];
 
+/** Not the default of 1, so that a target that ignores the build number fails the check. */
+const BUILD_NUMBER = '42';
+
 /** What an earlier prebuild may have left in targets/. */
 const PREBUILD_OUTPUT_PATTERN = /(\.generated\.swift|Assets\.xcassets|Info\.plist)$/;
 
@@ -31,14 +34,13 @@ async function copyApp(workspaceDirectory: string): Promise<string> {
   return appDirectory;
 }
 
-// Not the default of 1, so that a target that ignores the build number fails.
-process.env.EAS_BUILD_IOS_BUILD_NUMBER = '42';
-
 const assertions = await runInTemporaryDirectory(async (workspaceDirectory) => {
   const appDirectory = await copyApp(workspaceDirectory);
-  runExpo('cli', ['prebuild', '--clean', '--no-install'], appDirectory);
+  runExpo('cli', ['prebuild', '--clean', '--no-install'], appDirectory, {
+    EAS_BUILD_IOS_BUILD_NUMBER: BUILD_NUMBER,
+  });
   return [
-    ...(await checkIosProject(appDirectory)),
+    ...(await checkIosProject(appDirectory, BUILD_NUMBER)),
     ...(await checkAndroidProject(appDirectory)),
     ...(await checkAndroidSurfaces(appDirectory)),
     ...checkAutolinking(appDirectory),

@@ -120,17 +120,13 @@ function checkInfoPlist(app: PBXNativeTarget): Assertion[] {
   ];
 }
 
-function checkBuildNumbers(app: PBXNativeTarget, targets: PBXNativeTarget[]): Assertion[] {
+function checkBuildNumbers(app: PBXNativeTarget, targets: PBXNativeTarget[], expected: string): Assertion[] {
   return targets.map((target) => {
     const buildNumber =
       target === app
         ? readInfoPlist(app).CFBundleVersion
         : target.getDefaultBuildSetting('CURRENT_PROJECT_VERSION');
-    return expectEqual(
-      `${target.props.name} build number`,
-      String(buildNumber),
-      process.env.EAS_BUILD_IOS_BUILD_NUMBER,
-    );
+    return expectEqual(`${target.props.name} build number`, String(buildNumber), expected);
   });
 }
 
@@ -146,7 +142,7 @@ async function checkSwiftFiles(appDirectory: string): Promise<Assertion[]> {
   ];
 }
 
-export async function checkIosProject(appDirectory: string): Promise<Assertion[]> {
+export async function checkIosProject(appDirectory: string, buildNumber: string): Promise<Assertion[]> {
   const project = XcodeProject.open(path.join(appDirectory, 'ios/Quiltday.xcodeproj/project.pbxproj'));
   const targets = project.rootObject.props.targets.filter((target) => PBXNativeTarget.is(target));
   const app = targets.find((target) => target.props.name === 'Quiltday');
@@ -161,7 +157,7 @@ export async function checkIosProject(appDirectory: string): Promise<Assertion[]
     }),
     ...checkAppContents(app, targets),
     ...checkInfoPlist(app),
-    ...checkBuildNumbers(app, targets),
+    ...checkBuildNumbers(app, targets, buildNumber),
     ...(await checkSwiftFiles(appDirectory)),
   ];
 }
