@@ -6,6 +6,7 @@ export default defineConfig({
     setupFiles: ['packages/core/test/setup.ts'],
     // Tests change process.env.TZ, which has no effect inside a worker thread.
     pool: 'forks',
+    reporters: 'dot',
     testTimeout: 30_000,
   },
 });

@@ -9,12 +9,13 @@ export async function eraseEverything(
   context: ActionContext & Pick<Services, 'files' | 'notifier' | 'surfaces'>,
 ): Promise<void> {
   const { store, settings, clock, files, notifier } = context;
-  // Settings are reset first, so that a health or pressure sync in flight discards its result.
-  await settings.update(getErasedSettings(settings.get()));
+  // A health or pressure sync in flight discards its result once its setting is off.
+  await settings.update({ healthSyncOn: false, lastLocation: null });
   await store.write(async (db) => {
     await deleteDiaryRows(db);
     await setLastEraseTime(db, clock.getTime());
   });
+  await settings.update(getErasedSettings(settings.get()));
   await notifier.cancelAll();
   await notifier.dismissAll();
   await files.clearCache();

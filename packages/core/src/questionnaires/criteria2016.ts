@@ -55,7 +55,7 @@ export const CRITERIA_2016: Instrument = {
   title: 'Criteria check',
   abbreviation: 'WPI and SSS',
   description: 'Compare your symptoms with the 2016 fibromyalgia criteria.',
-  bandSubject: 'fibromyalgia symptoms',
+  bandSubject: 'symptoms',
   credit: 'Based on the 2016 fibromyalgia criteria (Wolfe et al., 2016). Bands from Wolfe et al., 2015.',
   items: [
     {

@@ -2,7 +2,6 @@ import { addDays, getWeekday } from '../calendar/day';
 import { DAYS_PER_WEEK } from '../calendar/month';
 import { toInstant, toWallClock, type Instant, type TimeOfDay, type WallClock } from '../calendar/wallClock';
 
-/** The iOS notification delegate matches these category and action identifiers as string literals. */
 export const DOSE_CATEGORY = 'dose';
 export const DOSE_ACTIONS = ['taken', 'skip'] as const;
 export type DoseAction = (typeof DOSE_ACTIONS)[number];
