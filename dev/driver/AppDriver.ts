@@ -1,4 +1,5 @@
 import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 type Role = Parameters<Page['getByRole']>[0];
 type Name = string | RegExp;
@@ -11,7 +12,7 @@ export const PHONE_CONTEXT_OPTIONS = {
 
 /** A Thursday evening. London is on UTC in January. */
 const DEFAULT_START_TIME = '2027-01-07T19:00Z';
-const PANEL_ACTION_TIMEOUT_MS = 90_000;
+const LONG_ACTION_TIMEOUT_MS = 90_000;
 
 interface StartOptions {
   /** An ISO date and time with an offset. The dev clock runs on from it. */
@@ -81,6 +82,22 @@ export class AppDriver {
     await this.tapButtons('Set');
   }
 
+  async downloadFile(buttonName: string): Promise<Buffer> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: LONG_ACTION_TIMEOUT_MS }),
+      this.tapButtons(buttonName),
+    ]);
+    return readFile(await download.path());
+  }
+
+  async chooseFile(content: string | Buffer): Promise<void> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tapButtons('Choose a file'),
+    ]);
+    await chooser.setFiles({ name: 'file', mimeType: 'text/plain', buffer: Buffer.from(content) });
+  }
+
   /** Opens the dev panel, runs `operation` on it and closes it. */
   async operatePanel<Result>(operation: (panel: Locator) => Promise<Result>): Promise<Result> {
     await this.page.evaluate(() => {
@@ -89,7 +106,8 @@ export class AppDriver {
     });
     const panel = this.page.locator('#dev-panel');
     const result = await operation(panel);
-    await panel.getByRole('button', { name: 'Close panel' }).click();
+    // A sheet that `operation` opened may cover the button.
+    await panel.getByRole('button', { name: 'Close panel' }).dispatchEvent('click');
     return result;
   }
 
@@ -99,7 +117,7 @@ export class AppDriver {
         await panel.getByRole('button', { name, exact: true }).click();
         await panel
           .locator('button:disabled')
-          .waitFor({ state: 'detached', timeout: PANEL_ACTION_TIMEOUT_MS });
+          .waitFor({ state: 'detached', timeout: LONG_ACTION_TIMEOUT_MS });
       }
     });
   }

@@ -48,7 +48,12 @@ const MORE_ROUTES: ScreenRoute[] = [
       },
     ],
   },
-  { name: 'Appointment', opener: /^Appointment/, readyText: 'Average of' },
+  {
+    name: 'Appointment',
+    opener: /^Appointment/,
+    readyText: 'Average of',
+    children: [{ name: 'Visit', opener: /^Visit,/, readyText: 'What changed', needsSample: true }],
+  },
   {
     name: 'Experiments',
     opener: /^Experiments/,
@@ -84,8 +89,15 @@ export const TAB_ROUTES: ScreenRoute[] = [
     opener: 'Patterns',
     readyText: 'Ask your diary',
     children: [
-      { name: 'Ask', opener: 'Does sleep affect fog?', readyText: 'affect' },
-      { name: 'Flares', opener: /^Flares/, readyText: 'flare' },
+      { name: 'Ask', opener: 'Does sleep affect fog?', readyText: 'Fog averaged' },
+      {
+        name: 'Flares',
+        opener: /^Flares/,
+        readyText: 'I am in a flare',
+        children: [
+          { name: 'Flare', opener: /^Flare,/, readyText: 'The three days before', needsSample: true },
+        ],
+      },
     ],
   },
   {
@@ -126,7 +138,7 @@ export const TAB_ROUTES: ScreenRoute[] = [
         readyText: 'adds a patch',
         children: [
           { name: 'Day', opener: /^Tuesday,? 5 January/, readyText: 'Sleep quality' },
-          { name: 'Catch-up', opener: /^Catch up/, readyText: 'ill in' },
+          { name: 'Catch-up', opener: /^Catch up/, readyText: 'fill in' },
         ],
       },
     ],

@@ -7,10 +7,24 @@ import { Icon } from './Icon';
 import { Divider, Row } from './Layout';
 import { Heading, Text } from './Text';
 
-export function Card({ title, style, children, ...props }: ViewProps & { title?: string }): ReactNode {
+interface CardProps extends ViewProps {
+  title?: string;
+  /** Removes the bottom padding, which the height of a final text button already provides. */
+  endsWithTextButton?: boolean;
+}
+
+export function Card({ title, endsWithTextButton = false, style, children, ...props }: CardProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.line }, style]} {...props}>
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: colors.line },
+        endsWithTextButton && styles.noBottomPadding,
+        style,
+      ]}
+      {...props}
+    >
       {title !== undefined && <Heading>{title}</Heading>}
       {children}
     </View>
@@ -47,6 +61,7 @@ export function CardLabel({ icon, text }: { icon: LucideIcon; text: string }): R
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, padding: 14, gap: SPACING.sm },
+  noBottomPadding: { paddingBottom: 2 },
   list: { paddingVertical: 2, gap: 0 },
   titledList: { paddingTop: 14 },
 });

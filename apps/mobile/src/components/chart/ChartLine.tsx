@@ -17,8 +17,8 @@ interface ChartLineProps {
   showsAllDots: boolean;
 }
 
-/** The library draws its plot area this far below the top of its container. */
-const LIBRARY_TOP_OFFSET = 10;
+/** Room above and below the plot area, so that a dot on either edge is not clipped. */
+const VERTICAL_PADDING = 10;
 
 /** Only existing points are passed to the library, because it interpolates values for missing ones. */
 export function ChartLine({ points, width, height, color, showsAllDots }: ChartLineProps): ReactNode {
@@ -29,7 +29,7 @@ export function ChartLine({ points, width, height, color, showsAllDots }: ChartL
     const nextPoint = points[index + 1];
     const isIsolated = (index === 0 || point.followsGap) && (nextPoint?.followsGap ?? true);
     return {
-      value: point.level * height,
+      value: point.level * height + VERTICAL_PADDING,
       spacing: nextPoint ? nextPoint.x - point.x : 0,
       hideDataPoint: !showsAllDots && !isIsolated,
     };
@@ -44,8 +44,11 @@ export function ChartLine({ points, width, height, color, showsAllDots }: ChartL
         data={data}
         lineSegments={gapSegments.length > 0 ? gapSegments : undefined}
         width={width}
-        height={height}
-        maxValue={height}
+        height={height + VERTICAL_PADDING}
+        maxValue={height + VERTICAL_PADDING}
+        // The library's plot area starts one point above the end of its extra height.
+        yAxisExtraHeight={VERTICAL_PADDING + 1}
+        yAxisThickness={0}
         initialSpacing={firstPoint.x}
         endSpacing={width - (points.at(-1)?.x ?? 0)}
         color={color}
@@ -66,10 +69,10 @@ export function ChartLine({ points, width, height, color, showsAllDots }: ChartL
 const styles = StyleSheet.create({
   line: {
     position: 'absolute',
-    top: -LIBRARY_TOP_OFFSET,
+    top: -VERTICAL_PADDING,
     left: 0,
     right: 0,
-    bottom: -LIBRARY_TOP_OFFSET,
+    bottom: -VERTICAL_PADDING,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -11,7 +11,6 @@ import {
 } from '@quiltday/core/insights/ask/question';
 import { getFactorLabel } from '@quiltday/core/insights/patterns/describeFactor';
 import { LOCKED_HISTORY_MESSAGE } from '@quiltday/core/subscription/describeSubscription';
-import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Card, CardLabel } from '../../components/Card';

@@ -55,7 +55,7 @@ export function ImportPreviewCards({ file }: { file: ImportFile }): ReactNode {
           </Card>
           {trackers.length > 0 &&
             SYMPTOMS.map((symptom) => (
-              <Card key={symptom}>
+              <Card key={symptom} style={{ gap: 0, paddingTop: 2 }}>
                 <Disclosure title={`What counts as ${symptom}`}>
                   <CheckboxChips
                     label={RATING_LABELS[symptom]}

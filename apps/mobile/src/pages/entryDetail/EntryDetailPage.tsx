@@ -2,7 +2,7 @@ import { getSlotValue } from '@quiltday/core/diary/diaryDay';
 import type { EntryEdit } from '@quiltday/core/diary/entryCommand';
 import { formatDay, formatPastDay } from '@quiltday/core/text/formatDate';
 import type { ReactNode } from 'react';
-import { Card } from '../../components/Card';
+import { ListCard } from '../../components/Card';
 import { Disclosure } from '../../components/Disclosure';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/StackScreen';
@@ -46,7 +46,7 @@ export function EntryDetailPage({ route }: PageProps<'EntryDetail'>): ReactNode 
               onChange={(value) => saveTap({ kind: 'sleepHours', value })}
             />
             <TagsCard tags={entry?.tags ?? []} onChange={(value) => saveTap({ kind: 'tags', value })} />
-            <Card>
+            <ListCard>
               <Disclosure title="Measurements and note" isInitiallyOpen={Boolean(entry?.note)}>
                 <DayMeasurements date={date} />
                 <NoteField
@@ -54,7 +54,7 @@ export function EntryDetailPage({ route }: PageProps<'EntryDetail'>): ReactNode 
                   onSave={(value) => saveEdits(date, [{ kind: 'note', value, slot }])}
                 />
               </Disclosure>
-            </Card>
+            </ListCard>
           </>
         )}
       </QueryView>

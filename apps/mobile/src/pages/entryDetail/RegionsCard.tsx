@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { CheckboxChips, Chip, toggleValue } from '../../components/Chip';
 import { Disclosure } from '../../components/Disclosure';
-import { Divider, Row } from '../../components/Layout';
+import { Column, Divider, Row } from '../../components/Layout';
 import { Caption } from '../../components/Text';
 import { usePreviousRegions } from '../../hooks/diary';
 import { BodyMap } from './BodyMap';
@@ -25,7 +25,7 @@ export function RegionsCard({ entryKey, regions, onChange }: RegionsCardProps): 
   const previousRegions = usePreviousRegions(entryKey).data ?? [];
   const isAllOver = regions.length === REGIONS.length;
   return (
-    <Card title="Where does it hurt?">
+    <Card endsWithTextButton title="Where does it hurt?">
       <Row wrap>
         <Chip
           role="checkbox"
@@ -39,15 +39,17 @@ export function RegionsCard({ entryKey, regions, onChange }: RegionsCardProps): 
       </Row>
       <BodyMap regions={regions} onToggle={(region) => onChange(toggleValue(regions, region))} />
       <Caption>{regions.length === 0 ? 'Tap where it hurts.' : describeRegions(regions)}</Caption>
-      <Divider />
-      <Disclosure title="Choose from a list">
-        <CheckboxChips
-          label="Painful regions"
-          choices={REGION_CHOICES}
-          values={regions}
-          onChange={onChange}
-        />
-      </Disclosure>
+      <Column gap="none">
+        <Divider />
+        <Disclosure title="Choose from a list">
+          <CheckboxChips
+            label="Painful regions"
+            choices={REGION_CHOICES}
+            values={regions}
+            onChange={onChange}
+          />
+        </Disclosure>
+      </Column>
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export function ExperimentCard({ result }: { result: ExperimentResult }): ReactN
   const { title, progress, baseline, test, taggedDays, verdict } = describeExperiment(result, useToday());
   const isRunning = result.status === 'running';
   return (
-    <Card role="article" style={{ paddingBottom: 4 }}>
+    <Card role="article" endsWithTextButton>
       <CardLabel icon={FlaskConical} text={progress} />
       <Heading preset="headline">{title}</Heading>
       {isRunning && (

@@ -33,7 +33,7 @@ export function PatternCardView({ card }: { card: PatternCard }): ReactNode {
   const [isEvidenceOpen, setIsEvidenceOpen] = useState(false);
   const { pattern, heading, title, groupWith, groupWithout, scaleMax, evidence, experimentPlan } = card;
   return (
-    <Card role="article" style={!experimentPlan && { paddingBottom: 4 }}>
+    <Card role="article" endsWithTextButton={!experimentPlan}>
       <CardLabel icon={isTagFactor(pattern.factor) ? Tag : FACTOR_ICONS[pattern.factor]} text={heading} />
       <Heading preset="headline">{title}</Heading>
       <ComparisonBar {...groupWith} scaleMax={scaleMax} isEmphasized />

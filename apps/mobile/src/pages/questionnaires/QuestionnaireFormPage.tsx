@@ -39,7 +39,7 @@ function QuestionnaireForm({
   const answer = answers[item.key];
   const isLastItem = itemIndex === items.length - 1;
   const hasNoAreas = item.kind === 'areas' && (!Array.isArray(answer) || answer.length === 0);
-  const nextLabel = hasNoAreas ? 'No pain' : 'Next';
+  const nextLabel = hasNoAreas ? 'None of these' : 'Next';
 
   const setAnswer = (value: Answer): void => {
     playHaptic();
@@ -58,6 +58,7 @@ function QuestionnaireForm({
       {itemIndex > 0 && <Button variant="soft" label="Back" onPress={() => setItemIndex(itemIndex - 1)} />}
       <Fill>
         <Button
+          variant={hasNoAreas ? 'soft' : 'primary'}
           label={isLastItem ? 'Finish' : nextLabel}
           disabled={answer === undefined && !hasNoAreas}
           isBusy={submit.isPending}

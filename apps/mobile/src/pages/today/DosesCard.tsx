@@ -48,7 +48,7 @@ const ScheduledDoseRow = memo(function ScheduledDoseRow({ row }: { row: DoseRow 
     );
   }
   return (
-    <ActionRow title={title} detail={row.stateText}>
+    <ActionRow title={title} detail={`${row.stateText} at ${time}`}>
       <Button
         variant="text"
         label="Skip"

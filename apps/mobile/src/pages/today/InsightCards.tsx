@@ -50,7 +50,7 @@ function OngoingFlareCard({
   const navigation = useNavigation();
   const { duration } = describeFlare(flare, useToday());
   return (
-    <Card style={{ paddingBottom: 2 }}>
+    <Card endsWithTextButton>
       <CardLabel icon={Flame} text={`Flare · ${duration}`} />
       <Heading preset="headline">Is anything helping?</Heading>
       <HelpedChips flare={flare} options={helpedOptions} />

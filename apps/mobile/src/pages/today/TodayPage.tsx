@@ -26,6 +26,7 @@ export function TodayPage(): ReactNode {
       <CheckIn />
       <CatchUpCard />
       <DosesCard />
+      {/* These appear a moment after a tap, so they sit below the dose buttons and never move them. */}
       <InsightCards />
       <PressureStrip />
       <FiqrDueCard />
