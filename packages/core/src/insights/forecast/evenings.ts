@@ -6,7 +6,7 @@ import { listPrecedingMeans } from '../../statistics/rolling';
 import { alignToDates, type History } from '../history';
 import { listPainMedians } from '../painMedian';
 
-export const RECENT_PAIN_DAY_COUNT = 5;
+const RECENT_PAIN_DAY_COUNT = 5;
 
 /** The part of a History that the forecast reads. */
 export interface ForecastHistory {

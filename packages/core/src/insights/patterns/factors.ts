@@ -45,7 +45,7 @@ export function getFactorTag(factor: TagFactor): string {
  * Null on a day with no detail. People skip detail on their worst days, so reading those days as
  * "tag absent" would make every tag look protective.
  */
-export function getTagPresence(summary: DaySummary | null, tag: string): boolean | null {
+function getTagPresence(summary: DaySummary | null, tag: string): boolean | null {
   if (summary === null) return null;
   const hasDetail = summary.tags.length > 0 || summary.regions.length > 0 || summary.sleepHours !== null;
   return hasDetail ? summary.tags.includes(tag) : null;

@@ -19,11 +19,8 @@ import {
   type Pattern,
 } from './pattern';
 
-/**
- * The probability of showing any pattern to a person who has none. The limit is 5%; the rest is a margin
- * for diaries that the error model fits badly.
- */
-const ERROR_BUDGET = 0.04;
+/** The highest accepted probability of showing any pattern to a person who has none. */
+const ERROR_BUDGET = 0.05;
 /** The relative share of ERROR_BUDGET that each comparison of a metric receives. */
 const METRIC_WEIGHTS: Record<Metric, number> = {
   pain: 16,
