@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { expectAccessibleScreen } from './support/screenChecks';
-import { expectRatings, rateAndWait, readTables } from './support/steps';
+import { expectRatings, rateAndWait, readTables, waitUntilSaved } from './support/steps';
 
 test('acceptance 1: Bad day on a fresh install saves an entry with pain 8', async ({ app }) => {
   await app.startApp({ isOnboarded: false });
@@ -27,7 +27,7 @@ test('twenty fast taps leave the last value of each band after reopening', async
       await new Promise((resolve) => setTimeout(resolve, 5));
     }
   });
-  await expect(app.findText(/^Saved$/)).toBeVisible();
+  await waitUntilSaved(app);
   await page.reload();
   await expectRatings(app, ['Pain 5', 'Fatigue 6', 'Fog 7', 'Sleep quality 8']);
 });
@@ -102,5 +102,5 @@ test('failed writes put their cells back, and one Retry saves them all', async (
   await app.selectPanelOptions({ 'Database fault': 'none' });
   await app.tapButtons('Retry');
   await expectRatings(app, ['Pain 6', 'Fog 2']);
-  await expect(app.findText(/^Saved$/)).toBeVisible();
+  await waitUntilSaved(app);
 });

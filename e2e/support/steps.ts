@@ -3,6 +3,16 @@ import type { AppDriver } from '../../dev/driver/AppDriver';
 
 export async function rateAndWait(app: AppDriver, ...ratings: string[]) {
   await app.tapRadios(...ratings.map((rating) => `${rating} of 10`));
+  await waitUntilSaved(app);
+}
+
+export async function waitUntilSaved(app: AppDriver) {
+  // A cell is selected a frame before its band's text changes, and only then does the status read "Saving".
+  await app.page.waitForFunction(() =>
+    [...document.querySelectorAll('[aria-label$="of 10"][aria-checked="true"]')].every((cell) =>
+      cell.parentElement?.previousElementSibling?.textContent?.includes(`${cell.textContent} ·`),
+    ),
+  );
   await expect(app.findText(/^Saved$/)).toBeVisible();
 }
 

@@ -1,6 +1,6 @@
 import type { ColorRole } from '@quiltday/core/appearance/palette';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
@@ -30,7 +30,7 @@ interface ButtonProps {
   isBusy?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   accessibleName,
   onPress,
@@ -64,7 +64,7 @@ export function Button({
       {trailingIcon && <Icon icon={trailingIcon} color={foreground} size={18} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,24 +1,25 @@
 import { getSeverityColor, getSeverityTextRole } from '@quiltday/core/appearance/palette';
 import { MAX_RATING } from '@quiltday/core/diary/ratings';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, startTransition, useOptimistic, useState, type ReactNode } from 'react';
+import { StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
-import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { useStableCallback } from '../hooks/useStableCallback';
+import { waitForPaint } from '../hooks/waitForPaint';
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS } from '../theme/metrics';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface RatingScaleProps {
   label: string;
   value: number | null;
-  /** Pass a stable function, so that a tap re-renders only the two cells that change. */
-  onSelect: (rating: number) => void;
+  onSelect: (rating: number, wasSelected: boolean) => void;
   /** Whether a higher rating is better. */
   isReversed?: boolean;
   /** Wraps the cells into two rows. */
   isLarge: boolean;
 }
 
-interface RatingCellProps extends Pick<RatingScaleProps, 'label' | 'onSelect' | 'isLarge'> {
+interface RatingCellProps extends Pick<RatingScaleProps, 'label' | 'isLarge'> {
+  onSelect: (rating: number) => void;
   rating: number;
   severity: number;
   isSelected: boolean;
@@ -35,27 +36,42 @@ const RatingCell = memo(function RatingCell({
   onSelect,
 }: RatingCellProps): ReactNode {
   const theme = useTheme();
+  const [isPressed, setIsPressed] = useState(false);
+  // Pressable also re-renders on hover and focus, which delays the paint of the selection.
   return (
-    <Touchable
-      role="radio"
-      aria-label={`${label} ${rating} of ${MAX_RATING}`}
-      aria-checked={isSelected}
+    <TouchableWithoutFeedback
       onPress={() => onSelect(rating)}
-      style={[isLarge ? styles.largeCell : styles.cell, isSelected && styles.selectedCell]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
     >
-      {isSelected && (
-        <View style={[styles.ring, { borderColor: theme.colors.ink, backgroundColor: theme.colors.card }]} />
-      )}
-      <View style={[styles.patch, { backgroundColor: getSeverityColor(theme, severity) }]}>
-        <Text
-          preset={isSelected ? 'strong' : 'body'}
-          color={getSeverityTextRole(severity)}
-          maxScale={isLarge ? 1.7 : 1.1}
+      <View
+        role="radio"
+        aria-label={`${label} ${rating} of ${MAX_RATING}`}
+        aria-checked={isSelected}
+        style={[isLarge ? styles.largeCell : styles.cell, isSelected && styles.selectedCell]}
+      >
+        {isSelected && (
+          <View
+            style={[styles.ring, { borderColor: theme.colors.ink, backgroundColor: theme.colors.card }]}
+          />
+        )}
+        <View
+          style={[
+            styles.patch,
+            { backgroundColor: getSeverityColor(theme, severity) },
+            isPressed && styles.pressedPatch,
+          ]}
         >
-          {rating}
-        </Text>
+          <Text
+            preset={isSelected ? 'strong' : 'body'}
+            color={getSeverityTextRole(severity)}
+            maxScale={isLarge ? 1.7 : 1.1}
+          >
+            {rating}
+          </Text>
+        </View>
       </View>
-    </Touchable>
+    </TouchableWithoutFeedback>
   );
 });
 
@@ -66,6 +82,15 @@ export function RatingScale({
   isReversed = false,
   isLarge,
 }: RatingScaleProps): ReactNode {
+  const [selectedRating, setSelectedRating] = useOptimistic(value);
+  // Only the two cells that change render at once. State set by `onSelect` renders after they have painted.
+  const selectRating = useStableCallback((rating: number) =>
+    startTransition(async () => {
+      setSelectedRating(rating);
+      onSelect(rating, rating === selectedRating);
+      await waitForPaint();
+    }),
+  );
   return (
     <View role="radiogroup" aria-label={label} style={[styles.scale, isLarge && styles.largeScale]}>
       {RATINGS.map((rating) => (
@@ -74,9 +99,9 @@ export function RatingScale({
           label={label}
           rating={rating}
           severity={isReversed ? MAX_RATING - rating : rating}
-          isSelected={rating === value}
+          isSelected={rating === selectedRating}
           isLarge={isLarge}
-          onSelect={onSelect}
+          onSelect={selectRating}
         />
       ))}
     </View>
@@ -84,12 +109,13 @@ export function RatingScale({
 }
 
 const styles = StyleSheet.create({
-  scale: { flexDirection: 'row', marginHorizontal: -3 },
+  scale: { flexDirection: 'row', marginHorizontal: -3, userSelect: 'none' },
   largeScale: { flexWrap: 'wrap' },
   cell: { flex: 1, height: MIN_TOUCH_SIZE, padding: 1 },
   largeCell: { width: '16.66%', height: 58, padding: 2.5 },
   selectedCell: { zIndex: 1 },
   patch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.cell },
+  pressedPatch: { opacity: PRESSED_OPACITY },
   ring: {
     position: 'absolute',
     inset: -3,

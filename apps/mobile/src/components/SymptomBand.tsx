@@ -1,5 +1,5 @@
 import { describeRating, RATING_LABELS, type RatingField } from '@quiltday/core/diary/ratings';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme } from '../contexts/ThemeContext';
 import { Column, Row } from './Layout';
 import { RatingScale } from './RatingScale';
@@ -10,7 +10,7 @@ interface SymptomBandProps {
   value: number | null;
   /** Whether Bad day filled in the value. */
   isFilled?: boolean;
-  onSelect: (field: RatingField, rating: number) => void;
+  onSelect: (field: RatingField, rating: number, wasSelected: boolean) => void;
 }
 
 export const SymptomBand = memo(function SymptomBand({
@@ -21,7 +21,6 @@ export const SymptomBand = memo(function SymptomBand({
 }: SymptomBandProps): ReactNode {
   const { hasLargeButtons } = useTheme();
   const isSleep = field === 'sleepQuality';
-  const selectRating = useCallback((rating: number) => onSelect(field, rating), [field, onSelect]);
   return (
     <Column gap="xs">
       <Row spread wrap gap="none">
@@ -37,7 +36,7 @@ export const SymptomBand = memo(function SymptomBand({
       <RatingScale
         label={RATING_LABELS[field]}
         value={value}
-        onSelect={selectRating}
+        onSelect={(rating, wasSelected) => onSelect(field, rating, wasSelected)}
         isReversed={isSleep}
         isLarge={hasLargeButtons}
       />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { PRESSED_OPACITY } from '../theme/metrics';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   role: NonNullable<PressableProps['role']>;
@@ -20,6 +21,6 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
 });

@@ -27,6 +27,12 @@ export function countMissedDays(unloggedDays: readonly Day[], firstDiaryDate: Da
   return firstDiaryDate === null ? 0 : unloggedDays.filter((date) => date > firstDiaryDate).length;
 }
 
+/** New ratings are added to earlier ones. Any other answer replaces `previous`. */
+export function mergeCatchUpAnswers(previous: CatchUpAnswer | undefined, next: CatchUpAnswer): CatchUpAnswer {
+  if (previous?.kind !== 'rated' || next.kind !== 'rated') return next;
+  return { kind: 'rated', ratings: { ...previous.ratings, ...next.ratings } };
+}
+
 export function toCatchUpEdits(answer: CatchUpAnswer): DiaryEdit[] {
   if (answer.kind === 'tooUnwell') return [{ kind: 'tooUnwell', value: true }];
   return RATING_FIELDS.flatMap((kind): DiaryEdit[] => {

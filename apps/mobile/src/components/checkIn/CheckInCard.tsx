@@ -1,20 +1,25 @@
-import { isSameEntryKey, SLOTS } from '@quiltday/core/calendar/diaryTime';
+import { isSameEntryKey, SLOTS, type Slot } from '@quiltday/core/calendar/diaryTime';
 import { getSlotValue } from '@quiltday/core/diary/diaryDay';
 import { isFilled } from '@quiltday/core/diary/entry';
 import { RATING_FIELDS, type RatingField } from '@quiltday/core/diary/ratings';
-import { capitalizeFirst } from '@quiltday/core/text/formatWords';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DiaryEditor } from '../../hooks/useDiaryEditor';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import type { EntrySelection } from '../../hooks/useTodayEntryKey';
 import { Card } from '../Card';
+import { toTextChoices } from '../Chip';
 import { SegmentedControl } from '../SegmentedControl';
 import { SymptomBand } from '../SymptomBand';
 import { CheckInFooter } from './CheckInFooter';
 
-const SLOT_CHOICES = SLOTS.map((slot) => ({ value: slot, label: capitalizeFirst(slot) }));
+const SlotPicker = memo(function SlotPicker(props: {
+  value: Slot;
+  onChange: (slot: Slot) => void;
+}): ReactNode {
+  return <SegmentedControl label="Time of day" choices={toTextChoices(SLOTS)} {...props} />;
+});
 
 export interface CheckInProps {
   editor: DiaryEditor;
@@ -28,12 +33,10 @@ export function CheckInCard({ editor, selection }: CheckInProps): ReactNode {
   const entry = diaryDay[slot];
   const isFieldFilled = (field: RatingField): boolean => entry !== null && isFilled(entry, field);
 
-  const saveRating = useStableCallback((field: RatingField, value: number) => {
+  const selectSlot = useStableCallback(selection.selectSlot);
+  const saveRating = useStableCallback((field: RatingField, value: number, wasSelected: boolean) => {
     const target = selection.getTargetKey();
-    const isRepeatedTap =
-      isSameEntryKey(target, selection.entryKey) &&
-      getSlotValue(diaryDay, slot, field) === value &&
-      !isFieldFilled(field);
+    const isRepeatedTap = isSameEntryKey(target, selection.entryKey) && wasSelected && !isFieldFilled(field);
     if (isRepeatedTap) return;
     playHaptic();
     editor.saveEdits(target.date, [{ kind: field, value, slot: target.slot }]);
@@ -41,12 +44,7 @@ export function CheckInCard({ editor, selection }: CheckInProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <SegmentedControl
-        label="Time of day"
-        choices={SLOT_CHOICES}
-        value={slot}
-        onChange={selection.selectSlot}
-      />
+      <SlotPicker value={slot} onChange={selectSlot} />
       {RATING_FIELDS.map((field) => (
         <SymptomBand
           key={field}

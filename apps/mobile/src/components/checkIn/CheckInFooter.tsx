@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Fill, Row } from '../Layout';
@@ -16,12 +17,16 @@ export function CheckInFooter({ editor, selection }: CheckInProps): ReactNode {
   const navigation = useNavigation();
   const [isClearing, setIsClearing] = useState(false);
   const { diaryDay, lastChange, isSaving } = editor;
-  const { entryKey } = selection;
+  const { entryKey, getTargetKey } = selection;
   const hasRatings = listSlotRatings(diaryDay, entryKey.slot).length > 0;
-  const statusColor = isSaving ? 'muted' : 'good';
 
-  const saveTooUnwell = (value: boolean): void =>
-    editor.saveEdits(selection.getTargetKey().date, [{ kind: 'tooUnwell', value }]);
+  // Stable handlers keep the buttons out of the render that follows a tap on a band.
+  const toggleTooUnwell = useStableCallback(() =>
+    editor.saveEdits(getTargetKey().date, [{ kind: 'tooUnwell', value: !diaryDay.tooUnwell }]),
+  );
+  const undoLastChange = useStableCallback(() => lastChange && editor.undoChange(lastChange));
+  const openClearSheet = useStableCallback(() => setIsClearing(true));
+  const openDetail = useStableCallback(() => navigation.navigate('EntryDetail', getTargetKey()));
 
   return (
     <>
@@ -31,33 +36,23 @@ export function CheckInFooter({ editor, selection }: CheckInProps): ReactNode {
       <Row wrap gap="none" style={styles.footer}>
         {hasRatings && (
           <Row gap="xs" style={styles.status}>
-            <Icon icon={Check} color={statusColor} size={16} />
-            <Caption color={statusColor}>{isSaving ? 'Saving' : 'Saved'}</Caption>
+            <Icon icon={Check} color="good" size={16} />
+            <Caption color="good">{isSaving ? 'Saving' : 'Saved'}</Caption>
           </Row>
         )}
         {!isDayLogged(diaryDay) && (
           <Button
             variant="text"
             label={diaryDay.tooUnwell ? 'Remove mark' : 'Too unwell to log'}
-            onPress={() => saveTooUnwell(!diaryDay.tooUnwell)}
+            onPress={toggleTooUnwell}
           />
         )}
         {lastChange && (
-          <Button
-            variant="text"
-            label="Undo"
-            accessibleName="Undo last change"
-            onPress={() => editor.undoChange(lastChange)}
-          />
+          <Button variant="text" label="Undo" accessibleName="Undo last change" onPress={undoLastChange} />
         )}
-        {hasRatings && <Button variant="text" label="Clear" onPress={() => setIsClearing(true)} />}
+        {hasRatings && <Button variant="text" label="Clear" onPress={openClearSheet} />}
         <Fill />
-        <Button
-          variant="text"
-          label="Add detail"
-          trailingIcon={ChevronRight}
-          onPress={() => navigation.navigate('EntryDetail', selection.getTargetKey())}
-        />
+        <Button variant="text" label="Add detail" trailingIcon={ChevronRight} onPress={openDetail} />
       </Row>
       {isClearing && <ClearSheet editor={editor} entryKey={entryKey} onClose={() => setIsClearing(false)} />}
     </>

@@ -14,6 +14,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 interface CatchUpDayCardProps {
   date: Day;
   answer: CatchUpAnswer | undefined;
+  /** Receives only what was tapped. Undefined clears the day. */
   onChange: (date: Day, answer: CatchUpAnswer | undefined) => void;
 }
 
@@ -27,7 +28,7 @@ export const CatchUpDayCard = memo(function CatchUpDayCard({
   const ratings = answer?.kind === 'rated' ? answer.ratings : null;
   const visibleFields: readonly RatingField[] = ratings ? RATING_FIELDS : ['pain'];
   const setRating = useStableCallback((field: RatingField, value: number) =>
-    onChange(date, { kind: 'rated', ratings: { ...ratings, [field]: value } }),
+    onChange(date, { kind: 'rated', ratings: { [field]: value } }),
   );
 
   return (

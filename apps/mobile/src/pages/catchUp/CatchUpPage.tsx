@@ -1,5 +1,5 @@
 import type { Day } from '@quiltday/core/calendar/day';
-import { CATCH_UP_DAY_COUNT, type CatchUpAnswer } from '@quiltday/core/diary/catchUp';
+import { CATCH_UP_DAY_COUNT, mergeCatchUpAnswers, type CatchUpAnswer } from '@quiltday/core/diary/catchUp';
 import { formatCount } from '@quiltday/core/text/formatNumber';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -29,8 +29,8 @@ export function CatchUpPage({ navigation }: PageProps<'CatchUp'>): ReactNode {
   const setAnswer = useCallback(
     (date: Day, answer: CatchUpAnswer | undefined) => {
       playHaptic();
-      setAnswers(({ [date]: _replacedAnswer, ...otherAnswers }) =>
-        answer ? { ...otherAnswers, [date]: answer } : otherAnswers,
+      setAnswers(({ [date]: previousAnswer, ...otherAnswers }) =>
+        answer ? { ...otherAnswers, [date]: mergeCatchUpAnswers(previousAnswer, answer) } : otherAnswers,
       );
     },
     [playHaptic],
