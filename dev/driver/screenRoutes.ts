@@ -89,7 +89,7 @@ export const TAB_ROUTES: ScreenRoute[] = [
     opener: 'Patterns',
     readyText: 'Ask your diary',
     children: [
-      { name: 'Ask', opener: 'Does sleep affect fog?', readyText: 'Fog averaged' },
+      { name: 'Ask', opener: 'Does sleep affect fog?', readyText: 'affect my fog' },
       {
         name: 'Flares',
         opener: /^Flares/,

@@ -17,7 +17,7 @@ interface PendingRequest {
   nextFiringAt: Instant;
 }
 
-export interface Delivery {
+interface Delivery {
   request: NotificationRequest;
   deliveredAt: Instant;
 }

@@ -2,7 +2,7 @@ import { createTaskQueue } from '@quiltday/core/async/taskQueue';
 import { settingsSchema, type Settings } from '@quiltday/core/settings/settings';
 import type { KeyValueStorage } from '../types/keyValueStorage';
 
-export const SETTINGS_KEY = 'quiltday.settings';
+const SETTINGS_KEY = 'quiltday.settings';
 
 export interface SettingsStore {
   get: () => Settings;

@@ -5,7 +5,7 @@ import type { Runtime } from '../actions/runtime';
 import { showFailureToast } from '../components/Toast';
 import { useRuntime } from '../contexts/RuntimeContext';
 
-export interface Action<Args extends unknown[], Result> {
+interface Action<Args extends unknown[], Result> {
   run: (...args: Args) => void;
   isPending: boolean;
   hasFailed: boolean;

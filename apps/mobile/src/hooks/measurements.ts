@@ -11,8 +11,6 @@ import {
 import { createActionHook, createWriteHook } from './createActionHook';
 import { createReadHook } from './createQueryHook';
 
-export type { MeasurementHistory } from '../actions/measurements/measurementActions';
-
 export const useMeasurementTypes = createReadHook('measurementTypes', listMeasurementTypes);
 export const useMeasurementHistories = createReadHook('measurementHistories', loadMeasurementHistories, {
   keepsPreviousData: true,

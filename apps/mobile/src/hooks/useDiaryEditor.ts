@@ -22,7 +22,7 @@ interface PendingSave {
   commands: DiaryCommand[];
 }
 
-export type SaveDiaryEdits = (
+type SaveDiaryEdits = (
   date: Day,
   edits: readonly DiaryEdit[],
   onSaved?: (change: DiaryChange) => void,

@@ -3,8 +3,7 @@ import type { City, Coordinates } from '@quiltday/core/pressure/savedLocation';
 
 type PressureResult = { kind: 'loaded'; days: DailyPressure[] } | { kind: 'unavailable' };
 
-export type CitySearchResult =
-  { kind: 'found'; cities: City[] } | { kind: 'noMatch' } | { kind: 'unavailable' };
+type CitySearchResult = { kind: 'found'; cities: City[] } | { kind: 'noMatch' } | { kind: 'unavailable' };
 
 export interface PressureService {
   /** The `pastDayCount` days before today, then the five-day forecast. */

@@ -1,4 +1,4 @@
-export interface Colors {
+interface Colors {
   background: string;
   card: string;
   ink: string;

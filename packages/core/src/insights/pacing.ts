@@ -11,7 +11,7 @@ export const PACING_STEPS_DEADLINE: TimeOfDay = '14:00';
 const PACING_STEPS_PCT = 130;
 const PACING_FATIGUE_RATING = 7;
 
-export type PacingReason =
+type PacingReason =
   | { kind: 'steps'; steps: number; usualSteps: number }
   | { kind: 'fatigue'; rating: number }
   /** The only high fatigue value was filled in by Bad day. */

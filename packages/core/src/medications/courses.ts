@@ -38,7 +38,7 @@ export function intersectPeriod({ startDate, lastDate }: CoursePeriod, range: Da
   return start <= end ? { start, end } : null;
 }
 
-export function findLastStartedCourse(courses: readonly Course[], date: Day): Course | undefined {
+function findLastStartedCourse(courses: readonly Course[], date: Day): Course | undefined {
   return courses.filter((course) => course.startDate <= date).at(-1);
 }
 

@@ -23,7 +23,7 @@ export type Item = ItemText &
 export type Answer = number | boolean | WpiArea[];
 export type Answers = Partial<Record<string, Answer>>;
 
-export interface Condition {
+interface Condition {
   description: string;
   isMet: boolean;
 }
@@ -35,7 +35,7 @@ export interface RawScore {
   conditions: Condition[];
 }
 
-export interface Band {
+interface Band {
   /** The highest score in the band. */
   maxScore: number;
   label: string;

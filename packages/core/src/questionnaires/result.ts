@@ -32,7 +32,7 @@ export function toResult(record: QuestionnaireRecord): QuestionnaireResult {
   return { ...record, ...scoreAnswers(record.type, record.answers) };
 }
 
-export function getFiqrDueDate(lastDate: Day): Day {
+function getFiqrDueDate(lastDate: Day): Day {
   return addDays(lastDate, FIQR_INTERVAL_DAYS);
 }
 

@@ -16,7 +16,7 @@ import { SIGNAL_FIELDS, type BodySignal, type SignalField } from './bodySignal';
 /** Older values are not shown, so that revoked HealthKit access leads to the no-data state. */
 export const RECENT_SIGNAL_DAY_COUNT = 7;
 
-export type SignalStatus = SignalFlag | 'learning' | 'unfinished' | 'missing';
+type SignalStatus = SignalFlag | 'learning' | 'unfinished' | 'missing';
 
 export interface SignalRow {
   field: SignalField;

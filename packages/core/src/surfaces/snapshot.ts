@@ -11,7 +11,7 @@ const SNAPSHOT_DAY_COUNT = 30;
 
 type Ratings = Partial<Record<RatingField, number>>;
 
-export interface SnapshotSlot {
+interface SnapshotSlot {
   title: string;
   /** The start of the slot's diary day. A sleep quality tap from then on applies to this slot too. */
   dayStartsAt: Instant;

@@ -28,10 +28,7 @@ export function listMedications(db: Database): Promise<MedicationWithCourses[]> 
   return selectMedications(db);
 }
 
-export async function findMedication(
-  db: Database,
-  medicationId: string,
-): Promise<MedicationWithCourses | null> {
+async function findMedication(db: Database, medicationId: string): Promise<MedicationWithCourses | null> {
   const [medication] = await selectMedications(db, eq(medications.id, medicationId));
   return medication ?? null;
 }

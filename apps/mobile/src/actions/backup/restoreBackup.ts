@@ -71,7 +71,7 @@ export async function previewUndoRestore(context: FileContext): Promise<RestoreP
   return previewRestore(context, text);
 }
 
-export function deleteUndoFile({ files }: FileContext): Promise<void> {
+function deleteUndoFile({ files }: FileContext): Promise<void> {
   return files.deleteCachedFile(UNDO_FILE_NAME);
 }
 

@@ -22,8 +22,8 @@ import { listMedications } from '@quiltday/storage/queries/medications';
 import type { Database } from '@quiltday/storage/store';
 import type { ActionContext } from '../actionContext';
 
-export type GoalProgress = Goal & Streak & { title: string };
-export type GoalOption = GoalTarget & { title: string };
+type GoalProgress = Goal & Streak & { title: string };
+type GoalOption = GoalTarget & { title: string };
 
 export interface GoalsView {
   goals: GoalProgress[];

@@ -43,7 +43,7 @@ export interface MedicationList {
   stopped: MedicationOverview[];
 }
 
-export interface CourseRow extends CourseSummary {
+interface CourseRow extends CourseSummary {
   timing: 'past' | 'current' | 'future';
   description: string;
   datesText: string;

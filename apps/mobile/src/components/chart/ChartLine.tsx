@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 
 /** A position in the plot area: `x` in points from its left edge, `level` from 0 (bottom) to 1 (top). */
-export interface PlotPoint {
+interface PlotPoint {
   x: number;
   level: number;
   followsGap: boolean;

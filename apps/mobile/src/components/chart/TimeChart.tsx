@@ -12,7 +12,7 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 import { ChartLine } from './ChartLine';
 
-export interface ChartSeries {
+interface ChartSeries {
   points: readonly TrendPoint[];
   color: ColorRole;
 }

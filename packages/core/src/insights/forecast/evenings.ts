@@ -16,7 +16,7 @@ export interface ForecastHistory {
 }
 
 /** A day's value, with the mean of the 30 days before that day. */
-export interface Reading {
+interface Reading {
   value: number;
   usual: number;
 }

@@ -26,7 +26,7 @@ const CONTINUITY_CORRECTION = 0.25;
 const LOGISTIC_SCALE = 1.702;
 
 /** The outcomes of the latest earlier forecasts that made the same call, warning or not. */
-export interface ForecastRecord {
+interface ForecastRecord {
   correctCount: number;
   forecastCount: number;
 }

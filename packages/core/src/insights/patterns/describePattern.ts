@@ -6,7 +6,7 @@ import { METRIC_LABELS, type Comparison, type Pattern } from './pattern';
 
 const SMALLEST_SHOWN_P_VALUE = 0.001;
 
-export interface PatternGroup {
+interface PatternGroup {
   /** Includes the number of days: "After those days (31)". */
   label: string;
   mean: number;
