@@ -1,10 +1,12 @@
 import { getRangeEndingOn, listDays } from '@quiltday/core/calendar/day';
 import { createEmptyBodySignal } from '@quiltday/core/signals/bodySignal';
 import { parseLocalTime } from '@quiltday/core/test/time';
+import { parseBackup } from '@quiltday/storage/backup/backupFile';
 import { saveBodySignals } from '@quiltday/storage/queries/signals';
 import { describe, expect, it, vi } from 'vitest';
 import { createTestInsightsContext, repeatRating } from '../../../test/testInsightsContext';
 import { createTestNotifier } from '../../../test/testNotifier';
+import { createBackupText } from '../backup/createBackup';
 import { loadTodayInsights } from './loadTodayInsights';
 import { refreshInsightNotices } from './refreshInsightNotices';
 
@@ -211,6 +213,14 @@ describe('the pacing warning', () => {
 });
 
 describe('refreshInsightNotices', () => {
+  it.each([1_000_000, 1_000_001])('leaves a restorable diary after a count of %i steps', async (steps) => {
+    const scenario = await createScenario('12:00');
+    scenario.addWalk('11:00', steps);
+    await scenario.refreshNotices();
+    const backupText = await scenario.store.read((db) => createBackupText(scenario, db));
+    expect(parseBackup(backupText).kind).toBe('backup');
+  });
+
   it('schedules nothing without permission', async () => {
     const scenario = await createScenario('12:00');
     scenario.notifier.setPermission('denied');

@@ -12,6 +12,7 @@ import {
 } from '@quiltday/core/insights/notices';
 import { exceedsStepLimit, PACING_STEPS_DEADLINE, shouldNotifyPacing } from '@quiltday/core/insights/pacing';
 import { getRequestFingerprint } from '@quiltday/core/reminders/notificationRequest';
+import { SIGNAL_VALUE_SCHEMAS } from '@quiltday/core/signals/bodySignal';
 import { canUseFeature, getTier } from '@quiltday/core/subscription/gate';
 import {
   deleteNotice,
@@ -38,7 +39,8 @@ async function recordEarlySteps({ store, settings, clock, healthStore }: NoticeC
 
   const deadline = toInstant({ date, time: PACING_STEPS_DEADLINE });
   const steps = await healthStore.readStepCount(toInstant({ date, time: '00:00' }), Math.min(now, deadline));
-  if (steps === null) return;
+  // An out-of-range count is a recording error, and Restore would refuse a backup that holds it.
+  if (steps === null || !SIGNAL_VALUE_SCHEMAS.steps.safeParse(steps).success) return;
   await store.write(async (db) => {
     if (exceedsStepLimit(steps, await loadStepsBaseline(db, date)))
       await replaceEarlyStepCount(db, date, steps);
