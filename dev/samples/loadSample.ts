@@ -1,4 +1,4 @@
-import { addDays, getRangeEndingOn } from '@quiltday/core/calendar/day';
+import { getRangeBefore } from '@quiltday/core/calendar/day';
 import { getDiaryDate } from '@quiltday/core/calendar/diaryTime';
 import type { ActionContext } from '@quiltday/mobile/src/actions/actionContext';
 import { deleteDiaryRows } from '@quiltday/storage/queries/erase';
@@ -21,7 +21,7 @@ export async function loadSample(
   { store, settings, clock, createId }: ActionContext,
   dayCount: number,
 ): Promise<void> {
-  const range = getRangeEndingOn(addDays(getDiaryDate(clock.getTime()), -1), dayCount);
+  const range = getRangeBefore(getDiaryDate(clock.getTime()), dayCount);
   await store.write(async (db) => {
     await deleteDiaryRows(db);
     for (const insertSample of SAMPLE_INSERTERS) await insertSample(db, range, createId);

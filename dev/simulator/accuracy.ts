@@ -1,4 +1,4 @@
-import { addDays, getRangeEndingOn, isInRange, type Day } from '@quiltday/core/calendar/day';
+import { addDays, getRangeBefore, getRangeEndingOn, isInRange, type Day } from '@quiltday/core/calendar/day';
 import { EXPERIMENT_DAY_COUNT, type Experiment } from '@quiltday/core/insights/experiments/experiment';
 import { computeExperimentResult } from '@quiltday/core/insights/experiments/experimentResult';
 import { isWarningScore, listPastScores, ROUGH_DAY_MARGIN } from '@quiltday/core/insights/forecast/forecast';
@@ -110,7 +110,7 @@ function drawTriggers(random: Random): Trigger[] {
 function listForecastOutcomes(history: History): ForecastOutcome[] {
   const painByDate = new Map(history.summaries.map(({ date, pain }) => [date, pain]));
   return listPastScores(history, LAST_DAY).flatMap(({ date, score }) => {
-    const priorRange = getRangeEndingOn(addDays(date, -1), PAIN_MEDIAN_DAY_COUNT);
+    const priorRange = getRangeBefore(date, PAIN_MEDIAN_DAY_COUNT);
     const priorDays = history.summaries.filter((summary) => isInRange(summary.date, priorRange));
     const median = computeMedian(dropMissing(priorDays.map((summary) => summary.pain)));
     const pain = painByDate.get(date) ?? null;

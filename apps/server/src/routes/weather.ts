@@ -5,7 +5,7 @@ import {
   type CitiesResponse,
   type PressureResponse,
 } from '@quiltday/contracts/pressure';
-import { addDays, getRangeEndingOn, isInRange } from '@quiltday/core/calendar/day';
+import { getRangeBefore, isInRange } from '@quiltday/core/calendar/day';
 import type { Instant } from '@quiltday/core/calendar/wallClock';
 import { getOutlookRange } from '@quiltday/core/pressure/outlook';
 import { Hono } from 'hono';
@@ -25,7 +25,7 @@ export function createWeatherRoutes({ weather, getTime }: WeatherRouteOptions): 
     const series = await weather.fetchPressure({ lat, lon }, pastDayCount);
     const today = getDateInZone(getTime(), series.timeZone);
     const outlookRange = getOutlookRange(today);
-    const pastRange = getRangeEndingOn(addDays(today, -1), pastDayCount);
+    const pastRange = getRangeBefore(today, pastDayCount);
     return context.json({
       days: series.days.filter((day) => isInRange(day.date, outlookRange)),
       pastDays: series.days.filter((day) => isInRange(day.date, pastRange)),

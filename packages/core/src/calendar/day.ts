@@ -51,6 +51,22 @@ export function getRangeEndingOn(end: Day, dayCount: number): DayRange {
   return { start: addDays(end, 1 - dayCount), end };
 }
 
+/** The range of `dayCount` days whose first day is `start`. */
+export function getRangeStartingOn(start: Day, dayCount: number): DayRange {
+  return { start, end: addDays(start, dayCount - 1) };
+}
+
+/** The `dayCount` days that precede `day`. */
+export function getRangeBefore(day: Day, dayCount: number): DayRange {
+  return getRangeEndingOn(addDays(day, -1), dayCount);
+}
+
+/** Sorts oldest first. */
+export function compareDays(left: Day, right: Day): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
 export function isInRange(day: Day, range: DayRange): boolean {
   return range.start <= day && day <= range.end;
 }

@@ -1,4 +1,4 @@
-import { addDays, getRangeEndingOn, listDays, type Day, type DayRange } from '../calendar/day';
+import { getRangeBefore, listDays, type Day, type DayRange } from '../calendar/day';
 import type { DaySummary } from './daySummary';
 import type { DiaryEdit } from './diaryDay';
 import { RATING_FIELDS, type RatingField } from './ratings';
@@ -9,7 +9,7 @@ export type CatchUpAnswer =
   { kind: 'tooUnwell' } | { kind: 'rated'; ratings: Partial<Record<RatingField, number>> };
 
 export function getCatchUpRange(today: Day): DayRange {
-  return getRangeEndingOn(addDays(today, -1), CATCH_UP_DAY_COUNT);
+  return getRangeBefore(today, CATCH_UP_DAY_COUNT);
 }
 
 /** Dates in the catch-up range with neither a rating nor a SkipDay, newest first. */

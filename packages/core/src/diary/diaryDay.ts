@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day';
+import { compareDays, type Day } from '../calendar/day';
 import type { Slot } from '../calendar/diaryTime';
 import { dropMissing } from '../statistics/descriptive';
 import { createEmptyEntry, hasRating, type Entry } from './entry';
@@ -125,5 +125,5 @@ export function groupDiaryDays(entries: readonly Entry[], skipDates: readonly Da
   };
   for (const entry of entries) getOrCreateDay(entry.date)[entry.slot] = entry;
   for (const date of skipDates) getOrCreateDay(date).tooUnwell = true;
-  return [...diaryDays.values()].sort((left, right) => (left.date < right.date ? -1 : 1));
+  return [...diaryDays.values()].sort((left, right) => compareDays(left.date, right.date));
 }

@@ -1,11 +1,4 @@
-import {
-  addDays,
-  countDaysBetween,
-  getRangeEndingOn,
-  listDays,
-  type Day,
-  type DayRange,
-} from '../calendar/day';
+import { countDaysBetween, getRangeBefore, listDays, type Day, type DayRange } from '../calendar/day';
 import type { Instant } from '../calendar/wallClock';
 import { MAX_BACKFILL_DAY_COUNT, type DailyPressure, type PressureDay } from './pressureDay';
 
@@ -14,7 +7,7 @@ const MIN_BACKFILL_DAY_COUNT = 1;
 
 /** The past days that the weather provider can still supply. */
 export function getBackfillRange(today: Day): DayRange {
-  return getRangeEndingOn(addDays(today, -1), MAX_BACKFILL_DAY_COUNT);
+  return getRangeBefore(today, MAX_BACKFILL_DAY_COUNT);
 }
 
 /** The number of past days to request: back to the oldest date since `firstDiaryDate` with no final swing. */

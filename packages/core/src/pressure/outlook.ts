@@ -1,4 +1,4 @@
-import { addDays, isInRange, MS_PER_DAY, type Day, type DayRange } from '../calendar/day';
+import { addDays, getRangeStartingOn, isInRange, MS_PER_DAY, type Day, type DayRange } from '../calendar/day';
 import { MS_PER_HOUR, MS_PER_MINUTE, toWallClock, type Instant } from '../calendar/wallClock';
 import { formatDay } from '../text/formatDate';
 import { formatCount, formatNumber } from '../text/formatNumber';
@@ -25,7 +25,7 @@ export type PressureOutlook =
   { kind: 'noLocation' } | { kind: 'noForecast'; location: SavedLocation } | ReadyOutlook;
 
 export function getOutlookRange(today: Day): DayRange {
-  return { start: today, end: addDays(today, OUTLOOK_DAY_COUNT - 1) };
+  return getRangeStartingOn(today, OUTLOOK_DAY_COUNT);
 }
 
 /** `storedDays` must be sorted oldest first. Past days and other locations' forecasts are ignored. */

@@ -1,4 +1,4 @@
-import { addDays, countDays, getRangeEndingOn, isInRange, type DayRange } from '../calendar/day';
+import { countDays, getRangeBefore, isInRange, type DayRange } from '../calendar/day';
 import { RATING_FIELDS } from '../diary/ratings';
 import { REGIONS, type Region } from '../diary/regions';
 import { compareScores, type ScoreChange } from '../questionnaires/result';
@@ -72,7 +72,7 @@ function roundToTenth(value: number): number {
 
 /** The range of equal length that ends on the day before `range`. */
 export function getPreviousRange(range: DayRange): DayRange {
-  return getRangeEndingOn(addDays(range.start, -1), countDays(range));
+  return getRangeBefore(range.start, countDays(range));
 }
 
 function filterDays(days: readonly ReportDay[], range: DayRange): ReportDay[] {

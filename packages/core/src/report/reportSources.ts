@@ -1,4 +1,4 @@
-import { countDaysBetween, type DayRange } from '../calendar/day';
+import { compareDays, type DayRange } from '../calendar/day';
 import type { DaySummary } from '../diary/daySummary';
 import { getFlareRange, type Flare } from '../insights/flares/flare';
 import { describePattern } from '../insights/patterns/describePattern';
@@ -107,6 +107,6 @@ export function buildPeriodRecords(sources: ReportSources): PeriodRecords {
       .sort((left, right) => Number(left.isStopped) - Number(right.isStopped)),
     doseChanges: sources.medications
       .flatMap(listDoseChanges)
-      .sort((left, right) => countDaysBetween(right.date, left.date)),
+      .sort((left, right) => compareDays(left.date, right.date)),
   };
 }

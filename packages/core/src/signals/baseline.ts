@@ -1,4 +1,4 @@
-import { addDays, getRangeEndingOn, isInRange, type Day, type DayRange } from '../calendar/day';
+import { getRangeBefore, isInRange, type Day, type DayRange } from '../calendar/day';
 import { computeMean, computeStandardDeviation, dropMissing } from '../statistics/descriptive';
 import type { BodySignal, SignalField } from './bodySignal';
 
@@ -21,7 +21,7 @@ export type SignalFlag = 'low' | 'usual' | 'high';
 
 /** The days before `date` that form its baseline. */
 export function getBaselineRange(date: Day): DayRange {
-  return getRangeEndingOn(addDays(date, -1), BASELINE_DAY_COUNT);
+  return getRangeBefore(date, BASELINE_DAY_COUNT);
 }
 
 function listBaselineValues(signals: readonly BodySignal[], field: SignalField, date: Day): number[] {

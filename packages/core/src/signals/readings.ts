@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day';
+import { compareDays, type Day } from '../calendar/day';
 import { computeMean } from '../statistics/descriptive';
 import { SIGNAL_VALUE_SCHEMAS, type BodySignal, type HrvMethod, type SignalField } from './bodySignal';
 
@@ -43,5 +43,5 @@ export function summarizeReadings(readings: readonly SignalReading[], hrvMethod:
       steps: computeDailyValue(dateReadings, 'steps', 0),
     };
   });
-  return signals.sort((left, right) => (left.date < right.date ? -1 : 1));
+  return signals.sort((left, right) => compareDays(left.date, right.date));
 }

@@ -1,4 +1,4 @@
-import { addDays, listDays, type Day, type DayRange } from '../calendar/day';
+import { addDays, getRangeStartingOn, listDays, type Day, type DayRange } from '../calendar/day';
 import { DIARY_DAY_START, getDiaryDate, getEveningStart, SLOTS, type Slot } from '../calendar/diaryTime';
 import { toInstant, type Instant, type TimeOfDay } from '../calendar/wallClock';
 import { createEmptyDiaryDay, getSlotValue, type DiaryDay } from '../diary/diaryDay';
@@ -45,7 +45,7 @@ interface SnapshotInput {
 
 export function getSnapshotRange(now: Instant): DayRange {
   const today = getDiaryDate(now);
-  return { start: today, end: addDays(today, SNAPSHOT_DAY_COUNT - 1) };
+  return getRangeStartingOn(today, SNAPSHOT_DAY_COUNT);
 }
 
 export function getDiaryDayStart(date: Day): Instant {

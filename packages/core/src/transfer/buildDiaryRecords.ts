@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day';
+import { compareDays, type Day } from '../calendar/day';
 import type { EntryKey, Slot } from '../calendar/diaryTime';
 import type { Instant } from '../calendar/wallClock';
 import { listDayEntries, setTooUnwell, type DiaryDay } from '../diary/diaryDay';
@@ -76,7 +76,7 @@ function buildSignal(date: Day, observations: readonly Observation[]): BodySigna
 
 function groupByDate(observations: readonly Observation[]): [Day, Observation[]][] {
   const groups = groupByKey(observations, ({ date }) => date);
-  return [...groups].sort(([leftDate], [rightDate]) => (leftDate < rightDate ? -1 : 1));
+  return [...groups].sort(([leftDate], [rightDate]) => compareDays(leftDate, rightDate));
 }
 
 /** Combines the rows of `file`. Within a slot the highest number counts, and lists and notes are joined. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, getRangeEndingOn, type Day, type DayRange } from '../../calendar/day';
+import { getRangeBefore, getRangeStartingOn, type Day, type DayRange } from '../../calendar/day';
 import { RATING_FIELDS, type RatingField } from '../../diary/ratings';
 import { MAX_TAG_LENGTH, normalizeTag, PERIOD_TAG } from '../../diary/tags';
 import { getFactorTag, isTagFactor } from '../patterns/factors';
@@ -26,11 +26,11 @@ export interface Experiment extends ExperimentPlan {
 export type ExperimentStatus = 'running' | 'done' | 'abandoned';
 
 export function getTestRange(startDate: Day): DayRange {
-  return { start: startDate, end: addDays(startDate, EXPERIMENT_DAY_COUNT - 1) };
+  return getRangeStartingOn(startDate, EXPERIMENT_DAY_COUNT);
 }
 
 export function getExperimentBaselineRange(startDate: Day): DayRange {
-  return getRangeEndingOn(addDays(startDate, -1), EXPERIMENT_DAY_COUNT);
+  return getRangeBefore(startDate, EXPERIMENT_DAY_COUNT);
 }
 
 export function getExperimentStatus({ startDate, abandonedOn }: Experiment, today: Day): ExperimentStatus {

@@ -1,7 +1,14 @@
 import { fromDayIndex, toDayIndex, type Day } from '../../calendar/day';
 import { dropMissing } from '../../statistics/descriptive';
 import { listPainMedians } from '../painMedian';
-import { isFlareInRange, type Flare, type FlareAnnotations, type FlareMark, type PainDay } from './flare';
+import {
+  getFlareRange,
+  isFlareInRange,
+  type Flare,
+  type FlareAnnotations,
+  type FlareMark,
+  type PainDay,
+} from './flare';
 
 const HIGH_MARGIN = 2;
 const CALM_MARGIN = 1;
@@ -127,7 +134,7 @@ export function findFlares(
   { marks, helpedRecords }: FlareAnnotations = NO_ANNOTATIONS,
 ): Flare[] {
   return scanTimeline(buildTimeline(painDays, marks, today)).map((flare) => {
-    const range = { start: flare.startDate, end: flare.endDate ?? today };
+    const range = getFlareRange(flare, today);
     const tags = helpedRecords.filter((record) => isFlareInRange(record, range)).map((record) => record.tag);
     return { ...flare, helpedTags: [...new Set(tags)].sort() };
   });

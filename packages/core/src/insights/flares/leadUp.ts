@@ -1,4 +1,4 @@
-import { addDays, getRangeEndingOn, type Day, type DayRange } from '../../calendar/day';
+import { getRangeBefore, type Day, type DayRange } from '../../calendar/day';
 import { computeMean, dropMissing } from '../../statistics/descriptive';
 import { formatCount, formatMean, formatNumber } from '../../text/formatNumber';
 import { formatList } from '../../text/formatWords';
@@ -22,7 +22,7 @@ export interface FlareDay {
 }
 
 export function getLeadUpRange(flare: Flare): DayRange {
-  return getRangeEndingOn(addDays(flare.startDate, -1), LEAD_UP_DAY_COUNT);
+  return getRangeBefore(flare.startDate, LEAD_UP_DAY_COUNT);
 }
 
 /** One item for every date of `range`. */
