@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getUtcOffsetMinutes } from '../src/calendar/wallClock';
 import type { TapCommand } from '../src/surfaces/inboxCommand';
 import { parseLocalTime } from './time';
 
@@ -9,7 +10,7 @@ export function createTap(dateTime: string, overrides: object = {}): TapCommand 
     version: 1,
     id: randomUUID(),
     at,
-    utcOffsetMinutes: 0 - new Date(at).getTimezoneOffset(),
+    utcOffsetMinutes: getUtcOffsetMinutes(at),
     kind: 'pain',
     value: 6,
     source: 'widget',

@@ -1,5 +1,5 @@
 import { addDays, getRangeEndingOn, isInRange, type Day, type DayRange } from '@quiltday/core/calendar/day';
-import { toInstant, toWallClock, type Instant } from '@quiltday/core/calendar/wallClock';
+import { getCalendarDayStart, toWallClock, type Instant } from '@quiltday/core/calendar/wallClock';
 import { SIGNAL_FIELDS, type BodySignal, type SignalField } from '@quiltday/core/signals/bodySignal';
 import { summarizeReadings, type SignalReading } from '@quiltday/core/signals/readings';
 import type * as HealthConnect from 'react-native-health-connect';
@@ -38,10 +38,7 @@ function createTimeFilter(start: Instant, end: Instant): TimeRangeFilter {
 }
 
 function createDayFilter(range: DayRange): TimeRangeFilter {
-  return createTimeFilter(
-    toInstant({ date: range.start, time: '00:00' }),
-    toInstant({ date: addDays(range.end, 1), time: '00:00' }),
-  );
+  return createTimeFilter(getCalendarDayStart(range.start), getCalendarDayStart(addDays(range.end, 1)));
 }
 
 function toLocalDate(isoInstant: string): Day {

@@ -1,6 +1,6 @@
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
 import { addDays, isInRange, type DayRange } from '@quiltday/core/calendar/day';
-import { toInstant, toWallClock, type Instant } from '@quiltday/core/calendar/wallClock';
+import { getCalendarDayStart, toWallClock, type Instant } from '@quiltday/core/calendar/wallClock';
 import { SIGNAL_FIELDS, type SignalField } from '@quiltday/core/signals/bodySignal';
 import { summarizeReadings, type SignalReading } from '@quiltday/core/signals/readings';
 import type { HealthAccess, HealthStore } from '../types/healthStore';
@@ -41,8 +41,8 @@ async function readDailyStatistics(
   range: DayRange,
 ): Promise<SignalReading[]> {
   const { identifier, statistic, unit } = QUANTITY_QUERIES[field];
-  const startDate = new Date(toInstant({ date: range.start, time: '00:00' }));
-  const endDate = new Date(toInstant({ date: addDays(range.end, 1), time: '00:00' }));
+  const startDate = new Date(getCalendarDayStart(range.start));
+  const endDate = new Date(getCalendarDayStart(addDays(range.end, 1)));
   const intervals = await client.queryStatisticsCollectionForQuantity(
     identifier,
     [statistic],

@@ -1,5 +1,4 @@
-import type { Instant } from '@quiltday/core/calendar/wallClock';
-import { getUtcOffsetMinutes } from '@quiltday/core/medications/doseLog';
+import { getUtcOffsetMinutes, type Instant } from '@quiltday/core/calendar/wallClock';
 import {
   DOSE_ACTIONS,
   type DeliveredNotification,

@@ -2,6 +2,7 @@ import { addDays, type Day } from './day';
 import {
   fromMinuteOfDay,
   MINUTES_PER_DAY,
+  toInstant,
   toMinuteOfDay,
   toWallClock,
   type Instant,
@@ -37,6 +38,10 @@ export function toDiaryDate({ date, time }: WallClock): Day {
 /** The diary date at `instant` in the device's time zone. */
 export function getDiaryDate(instant: Instant): Day {
   return toDiaryDate(toWallClock(instant));
+}
+
+export function getDiaryDayStart(date: Day): Instant {
+  return toInstant({ date, time: DIARY_DAY_START });
 }
 
 export function areLogTimesOrdered({ morningTime, eveningTime }: LogTimes): boolean {

@@ -1,7 +1,7 @@
 import { listDays, type Day } from '../calendar/day';
 import { toDiaryDate } from '../calendar/diaryTime';
-import type { WallClock } from '../calendar/wallClock';
-import { listScheduledDoses, toCalendarRange, toDateTimeKey } from '../medications/doses';
+import { toDateTimeKey, type WallClock } from '../calendar/wallClock';
+import { listScheduledDoses, toCalendarRange } from '../medications/doses';
 import type { Course } from '../medications/medication';
 
 export interface Streak {

@@ -1,15 +1,11 @@
-import { toWallClock, type Instant, type WallClock } from '../calendar/wallClock';
+import { getUtcOffsetMinutes, toWallClock, type Instant, type WallClock } from '../calendar/wallClock';
 import { getDoseTextOn } from './courses';
 import type { DoseLog, DoseStatus, MedicationWithCourses } from './medication';
 
 /** Taken or Skip, and when. */
 export type DoseOutcome = Pick<DoseLog, 'status' | 'takenAt' | 'utcOffsetMinutes'>;
 
-/** The device's UTC offset at `instant`, positive east of Greenwich. */
-export function getUtcOffsetMinutes(instant: Instant): number {
-  // Subtraction yields 0 in UTC, where negation would yield -0.
-  return 0 - new Date(instant).getTimezoneOffset();
-}
+export { getUtcOffsetMinutes };
 
 export function createDoseOutcome(status: DoseStatus, takenAt: Instant): DoseOutcome {
   return { status, takenAt, utcOffsetMinutes: getUtcOffsetMinutes(takenAt) };

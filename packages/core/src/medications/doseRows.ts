@@ -1,9 +1,9 @@
 import type { Day, DayRange } from '../calendar/day';
 import { getDiaryDate, toDiaryDate } from '../calendar/diaryTime';
-import type { Instant } from '../calendar/wallClock';
+import { compareWallClocks, toDateTimeKey, type Instant } from '../calendar/wallClock';
 import { formatDay, formatTime } from '../text/formatDate';
 import { getTakenWallClock } from './doseLog';
-import { compareWallClocks, createDuePredicate, listDoses, toDateTimeKey, type Dose } from './doses';
+import { createDuePredicate, listDoses, type Dose } from './doses';
 import type { DoseLog, DoseStatus, MedicationRecord } from './medication';
 
 type UnloggedState = 'upcoming' | 'due' | 'notRecorded';

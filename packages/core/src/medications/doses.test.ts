@@ -4,9 +4,9 @@ import { clockChangeDateArbitrary, timesArbitrary } from '../../test/medicationA
 import { createCourse, createDailySchedule, createRecord } from '../../test/medications';
 import { parseLocalTime, setTimeZone, timeZoneArbitrary } from '../../test/time';
 import { addDays, listDays } from '../calendar/day';
-import { toInstant } from '../calendar/wallClock';
+import { toDateTimeKey, toInstant } from '../calendar/wallClock';
 import { listTodayDoseRows } from './doseRows';
-import { findNextDose, listDoses, toDateTimeKey } from './doses';
+import { findNextDose, listDoses } from './doses';
 
 it('schedules every 2 days from 13 March 2027 in New York next on 15 March at 08:00', () => {
   setTimeZone('America/New_York');

@@ -1,6 +1,13 @@
 import { addDays, type DayRange } from '../calendar/day';
 import { DIARY_DAY_START } from '../calendar/diaryTime';
-import { toInstant, toWallClock, type Instant, type WallClock } from '../calendar/wallClock';
+import {
+  compareWallClocks,
+  toDateTimeKey,
+  toInstant,
+  toWallClock,
+  type Instant,
+  type WallClock,
+} from '../calendar/wallClock';
 import { findCourseOn, intersectPeriod, listCoursePeriods, type CoursePeriod } from './courses';
 import { findScheduledLog, getTakenWallClock } from './doseLog';
 import type { Course, DoseLog, MedicationRecord } from './medication';
@@ -19,17 +26,6 @@ export interface Dose extends DoseKey {
   /** Whether the dose is scheduled at or after its course's `trackedFrom`. */
   isTracked: boolean;
   log: DoseLog | null;
-}
-
-/** `YYYY-MM-DDTHH:mm`. String order is chronological order. */
-export function toDateTimeKey({ date, time }: WallClock): string {
-  return `${date}T${time}`;
-}
-
-export function compareWallClocks(left: WallClock, right: WallClock): number {
-  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
-  if (left.time !== right.time) return left.time < right.time ? -1 : 1;
-  return 0;
 }
 
 /** Returns a predicate for "at or before `now`". Times on the current date compare as instants, for DST. */

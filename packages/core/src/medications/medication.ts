@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar/day';
-import { timeOfDaySchema } from '../calendar/wallClock';
+import { timeOfDaySchema, utcOffsetMinutesSchema } from '../calendar/wallClock';
 import { scheduleSchema } from './schedule';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_DOSE_LENGTH = 80;
 export const MAX_STOP_REASON_LENGTH = 300;
 
-const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_INSTANT = Date.UTC(9999, 0, 1);
 
 export const DOSE_STATUSES = ['taken', 'skipped'] as const;
@@ -51,7 +50,7 @@ export const doseLogSchema = z.strictObject({
   /** When the dose was taken or skipped. */
   takenAt: z.int().min(0).max(MAX_INSTANT),
   /** The offset at `takenAt`, positive east of Greenwich. It keeps the displayed time fixed after travel. */
-  utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
+  utcOffsetMinutes: utcOffsetMinutesSchema,
 });
 export type DoseLog = z.infer<typeof doseLogSchema>;
 

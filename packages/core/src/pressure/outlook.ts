@@ -5,7 +5,7 @@ import { formatCount, formatNumber } from '../text/formatNumber';
 import { OUTLOOK_DAY_COUNT, type PressureDay } from './pressureDay';
 import { toLocationKey, type SavedLocation } from './savedLocation';
 
-const STALE_AGE_MS = 24 * MS_PER_HOUR;
+const STALE_AGE_MS = MS_PER_DAY;
 const SMALL_SWING_HPA = 5;
 
 export interface ReadyOutlook {

@@ -1,5 +1,5 @@
-import { addDays, type Day } from '../calendar/day';
-import { MS_PER_HOUR, type Instant } from '../calendar/wallClock';
+import { addDays, MS_PER_DAY, type Day } from '../calendar/day';
+import type { Instant } from '../calendar/wallClock';
 import { formatPastDay } from '../text/formatDate';
 import { formatNumber } from '../text/formatNumber';
 import type { Answers, QuestionnaireType } from './instrument';
@@ -7,7 +7,7 @@ import { INSTRUMENTS } from './instruments';
 import { scoreAnswers, type Score } from './scoring';
 
 const FIQR_INTERVAL_DAYS = 30;
-const DRAFT_LIFETIME_MS = 24 * MS_PER_HOUR;
+const DRAFT_LIFETIME_MS = MS_PER_DAY;
 
 /** What is stored. Scores are derived from the answers. */
 export interface QuestionnaireRecord {

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../calendar/month';
 import { formatCount } from '../text/formatNumber';
 
 export const PLAN_IDS = ['monthly', 'yearly'] as const;
@@ -38,7 +39,8 @@ const UNITS_BY_DESIGNATOR: Record<string, TrialPeriod['unit']> = {
 /** Parses an ISO 8601 period of one unit (`P1M`) or of weeks and days (`P4W2D`). Null for any other text. */
 export function parseTrialPeriod(isoPeriod: string): TrialPeriod | null {
   const [, weekCount, dayCount] = /^P(\d+)W(\d+)D$/.exec(isoPeriod) ?? [];
-  if (weekCount !== undefined) return { count: Number(weekCount) * 7 + Number(dayCount), unit: 'day' };
+  if (weekCount !== undefined)
+    return { count: Number(weekCount) * DAYS_PER_WEEK + Number(dayCount), unit: 'day' };
 
   const [, digits, designator = ''] = /^P([1-9]\d*)([DWMY])$/.exec(isoPeriod) ?? [];
   const unit = UNITS_BY_DESIGNATOR[designator];

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { getEntryKey, type EntryKey, type LogTimes } from '../calendar/diaryTime';
-import { toWallClock, type Instant } from '../calendar/wallClock';
+import { toWallClock, utcOffsetMinutesSchema, type Instant } from '../calendar/wallClock';
 import { MAX_RATING, RATING_FIELDS } from '../diary/ratings';
 import { DOSE_ACTIONS } from '../reminders/notificationRequest';
 
 export const INBOX_VERSION = 1;
 
-const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_INSTANT = Date.UTC(3000, 0, 1);
 
 const instantSchema = z.int().min(0).max(MAX_INSTANT);
@@ -16,7 +15,7 @@ const envelopeSchema = z.object({
   id: z.guid(),
   at: instantSchema,
   /** The sending device's offset at `at`, positive east of Greenwich. */
-  utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
+  utcOffsetMinutes: utcOffsetMinutesSchema,
 });
 
 const tapSchema = envelopeSchema.extend({ source: z.enum(['widget', 'watch', 'shortcut']) });

@@ -1,5 +1,12 @@
-import { addDays, getRangeStartingOn, listDays, type Day, type DayRange } from '../calendar/day';
-import { DIARY_DAY_START, getDiaryDate, getEveningStart, SLOTS, type Slot } from '../calendar/diaryTime';
+import { addDays, getRangeStartingOn, listDays, type DayRange } from '../calendar/day';
+import {
+  DIARY_DAY_START,
+  getDiaryDate,
+  getDiaryDayStart,
+  getEveningStart,
+  SLOTS,
+  type Slot,
+} from '../calendar/diaryTime';
 import { toInstant, type Instant, type TimeOfDay } from '../calendar/wallClock';
 import { createEmptyDiaryDay, getSlotValue, type DiaryDay } from '../diary/diaryDay';
 import { BAD_DAY_RATING, RATING_FIELDS, SYMPTOMS, type RatingField } from '../diary/ratings';
@@ -46,10 +53,6 @@ interface SnapshotInput {
 export function getSnapshotRange(now: Instant): DayRange {
   const today = getDiaryDate(now);
   return getRangeStartingOn(today, SNAPSHOT_DAY_COUNT);
-}
-
-export function getDiaryDayStart(date: Day): Instant {
-  return toInstant({ date, time: DIARY_DAY_START });
 }
 
 function getSlotRatings(diaryDay: DiaryDay, slot: Slot): Ratings {

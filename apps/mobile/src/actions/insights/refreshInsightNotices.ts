@@ -1,6 +1,6 @@
 import type { Day } from '@quiltday/core/calendar/day';
 import { getDiaryDate } from '@quiltday/core/calendar/diaryTime';
-import { toInstant, type Instant } from '@quiltday/core/calendar/wallClock';
+import { getCalendarDayStart, toInstant, type Instant } from '@quiltday/core/calendar/wallClock';
 import {
   createNoticeRequest,
   getNoticeId,
@@ -38,7 +38,7 @@ async function recordEarlySteps({ store, settings, clock, healthStore }: NoticeC
   if ((await store.read((db) => getEarlyStepCount(db, date))) !== null) return;
 
   const deadline = toInstant({ date, time: PACING_STEPS_DEADLINE });
-  const steps = await healthStore.readStepCount(toInstant({ date, time: '00:00' }), Math.min(now, deadline));
+  const steps = await healthStore.readStepCount(getCalendarDayStart(date), Math.min(now, deadline));
   // An out-of-range count is a recording error, and Restore would refuse a backup that holds it.
   if (steps === null || !SIGNAL_VALUE_SCHEMAS.steps.safeParse(steps).success) return;
   await store.write(async (db) => {

@@ -1,4 +1,4 @@
-import { toInstant } from '@quiltday/core/calendar/wallClock';
+import { compareWallClocks, toInstant } from '@quiltday/core/calendar/wallClock';
 import {
   createDoseLog,
   createDoseOutcome,
@@ -6,7 +6,7 @@ import {
   getTakenWallClock,
 } from '@quiltday/core/medications/doseLog';
 import type { DoseLogFormValues } from '@quiltday/core/medications/doseLogForm';
-import { compareWallClocks, type Dose, type DoseKey } from '@quiltday/core/medications/doses';
+import type { Dose, DoseKey } from '@quiltday/core/medications/doses';
 import { doseLogSchema, type DoseLog, type DoseStatus } from '@quiltday/core/medications/medication';
 import { deleteDoseLogs, findDoseLog, listDoseLogs, saveDoseLogs } from '@quiltday/storage/queries/doseLogs';
 import { getMedication } from '@quiltday/storage/queries/medications';

@@ -1,5 +1,6 @@
+import { getDiaryDayStart } from '@quiltday/core/calendar/diaryTime';
 import { getEraseCutoff } from '@quiltday/core/surfaces/inboxCommand';
-import { buildSnapshot, getDiaryDayStart, getSnapshotRange } from '@quiltday/core/surfaces/snapshot';
+import { buildSnapshot, getSnapshotRange } from '@quiltday/core/surfaces/snapshot';
 import { listDiaryDays } from '@quiltday/storage/queries/diary';
 import { listDrainedIdsSince } from '@quiltday/storage/queries/drainedCommands';
 import { getLastEraseTime } from '@quiltday/storage/queries/erase';
