@@ -2,6 +2,7 @@ import { PERIOD_TAG } from '@quiltday/core/diary/tags';
 import { toTagFactor, type Factor } from '@quiltday/core/insights/patterns/factors';
 import type { Metric } from '@quiltday/core/insights/patterns/pattern';
 import { computeSum } from '@quiltday/core/statistics/descriptive';
+import { roundToTenth } from '@quiltday/core/statistics/rounding';
 import type { Episode, Profile } from './profile';
 import { createAutoregression, type Random } from './random';
 
@@ -46,7 +47,7 @@ function simulateExposures(random: Random, profile: Profile, dayCount: number): 
       sleepHours: Math.round(2 * (profile.usualSleepHours + random.drawNormal(1))) / 2,
       hrvMs: Math.round(38 + 5 * recovery + random.drawNormal(3)),
       restingHr: Math.round(68 - 2 * recovery + random.drawNormal(2)),
-      swingHpa: Math.round(10 * (1.5 + Math.abs(pressure - previousPressure))) / 10,
+      swingHpa: roundToTenth(1.5 + Math.abs(pressure - previousPressure)),
       tags: hasPeriod ? [...tags, PERIOD_TAG] : tags,
     };
     previousPressure = pressure;

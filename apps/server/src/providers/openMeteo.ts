@@ -1,5 +1,6 @@
 import type { Day } from '@quiltday/core/calendar/day';
 import { OUTLOOK_DAY_COUNT, type DailyPressure } from '@quiltday/core/pressure/pressureDay';
+import { roundToTenth } from '@quiltday/core/statistics/rounding';
 import { z } from 'zod';
 import { UpstreamError } from '../errors';
 import { runWithTimeout } from '../timeout';
@@ -45,7 +46,7 @@ interface OpenMeteoOptions {
 function summarizeReadings(date: Day, readings: readonly number[]): DailyPressure {
   const minHpa = Math.min(...readings);
   const maxHpa = Math.max(...readings);
-  return { date, minHpa, maxHpa, swingHpa: Math.round((maxHpa - minHpa) * 10) / 10 };
+  return { date, minHpa, maxHpa, swingHpa: roundToTenth(maxHpa - minHpa) };
 }
 
 // Open-Meteo applies a single UTC offset to the whole series, so dates are derived from the zone here.

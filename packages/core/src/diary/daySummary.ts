@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day';
-import { computeMean, dropMissing } from '../statistics/descriptive';
+import { computeMax, computeMean, dropMissing } from '../statistics/descriptive';
 import { getSlotValue, listDayEntries, type DiaryDay } from './diaryDay';
 import { hasRating, isEntryEmpty } from './entry';
 import type { Symptom } from './ratings';
@@ -41,7 +41,7 @@ export function summarizeDay(diaryDay: DiaryDay): DaySummary {
     pain: computeMean(painRatings),
     fatigue: computeMean(listRatings('fatigue')),
     fog: computeMean(listRatings('fog')),
-    peakPain: painRatings.length > 0 ? Math.max(...painRatings) : null,
+    peakPain: computeMax(painRatings),
     sleepQuality: getSlotValue(diaryDay, 'morning', 'sleepQuality'),
     sleepHours: getSlotValue(diaryDay, 'morning', 'sleepHours'),
     regions,

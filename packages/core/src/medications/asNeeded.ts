@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '../calendar/day';
 import { MS_PER_HOUR, MS_PER_MINUTE, toWallClock, type Instant } from '../calendar/wallClock';
+import { computeMax } from '../statistics/descriptive';
 import { formatCount, formatNumber } from '../text/formatNumber';
 import { formatDuration, formatRelativeTime } from './describeMedication';
 import type { DoseLog } from './medication';
@@ -27,7 +28,7 @@ export function getAsNeededStatus(
   now: Instant,
 ): AsNeededStatus {
   const takenTimes = logs.filter((log) => log.status === 'taken').map((log) => log.takenAt);
-  const lastTakenAt = takenTimes.length > 0 ? Math.max(...takenTimes) : null;
+  const lastTakenAt = computeMax(takenTimes);
   const countIn24Hours = takenTimes.filter((takenAt) => now - takenAt < MS_PER_DAY).length;
   const countText = `${countIn24Hours === 0 ? 'None' : formatCount(countIn24Hours, 'dose')} in the last 24 hours`;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dropMissing } from '../statistics/descriptive';
+import { roundToTenth } from '../statistics/rounding';
 
 const MAX_NAME_LENGTH = 200;
 
@@ -37,11 +38,6 @@ export const citySearchSchema = z.object({
     .min(2, 'Type at least two letters.')
     .max(80, 'That is too long for a town or city.'),
 });
-
-function roundToTenth(degrees: number): number {
-  // Adding 0 normalizes -0.
-  return Math.round(degrees * 10) / 10 + 0;
-}
 
 /** Rounds to 0.1 degree, about 11 km. Finer coordinates are never stored or sent. */
 export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {

@@ -3,7 +3,8 @@ import { RATING_FIELDS } from '../diary/ratings';
 import { REGIONS, type Region } from '../diary/regions';
 import { compareScores, type ScoreChange } from '../questionnaires/result';
 import { getBand } from '../questionnaires/scoring';
-import { computeMean, computeSum, dropMissing } from '../statistics/descriptive';
+import { computeMax, computeMean, computeSum, dropMissing } from '../statistics/descriptive';
+import { roundToTenth } from '../statistics/rounding';
 import type {
   PeriodRecords,
   ReportDay,
@@ -66,10 +67,6 @@ export interface PeriodSummary {
   patterns: ReportPattern[];
 }
 
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
-
 /** The range of equal length that ends on the day before `range`. */
 export function getPreviousRange(range: DayRange): DayRange {
   return getRangeBefore(range.start, countDays(range));
@@ -102,7 +99,7 @@ function summarizeFlare(flare: ReportFlare, days: readonly ReportDay[]): FlareSu
   return {
     ...flare,
     dayCount: countDays(flare),
-    peakPain: painRatings.length > 0 ? Math.max(...painRatings) : null,
+    peakPain: computeMax(painRatings),
   };
 }
 

@@ -1,12 +1,10 @@
 import { getRangeBefore, isInRange, type Day, type DayRange } from '../calendar/day';
 import { computeMean, computeStandardDeviation, dropMissing } from '../statistics/descriptive';
+import { COMPARISON_TOLERANCE } from '../statistics/rounding';
 import type { BodySignal, SignalField } from './bodySignal';
 
 export const BASELINE_DAY_COUNT = 30;
 export const MIN_BASELINE_VALUE_COUNT = 10;
-
-/** Absorbs floating-point error, so that a value at exactly 1 SD, or equal to a constant baseline, is usual. */
-const COMPARISON_TOLERANCE = 1e-9;
 
 export interface ReadyBaseline {
   kind: 'ready';

@@ -7,6 +7,11 @@ export function computeMean(values: readonly number[]): number | null {
   return values.length === 0 ? null : computeSum(values) / values.length;
 }
 
+/** Null when `values` is empty. */
+export function computeMax(values: readonly number[]): number | null {
+  return values.length === 0 ? null : Math.max(...values);
+}
+
 /** Sample standard deviation (n - 1). Null for fewer than two values. */
 export function computeStandardDeviation(values: readonly number[]): number | null {
   const mean = computeMean(values);

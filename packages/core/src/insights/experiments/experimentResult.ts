@@ -1,6 +1,7 @@
 import { countDays, isInRange, type Day, type DayRange } from '../../calendar/day';
 import type { DaySummary } from '../../diary/daySummary';
 import { computeMean, dropMissing } from '../../statistics/descriptive';
+import { COMPARISON_TOLERANCE } from '../../statistics/rounding';
 import { isWorsening } from '../patterns/pattern';
 import {
   getExperimentBaselineRange,
@@ -16,8 +17,6 @@ export const MIN_EXPERIMENT_VALUE_COUNT = 10;
 // call far too many chance differences significant.
 const CLEAR_CHANGE_POINTS = 2;
 const POSSIBLE_CHANGE_POINTS = 1.5;
-/** Absorbs floating-point error, so that a change of exactly a threshold reaches it. */
-const CHANGE_TOLERANCE_POINTS = 1e-9;
 
 export type Verdict =
   'inconclusive' | 'clearlyBetter' | 'possiblyBetter' | 'noClearChange' | 'possiblyWorse' | 'clearlyWorse';
@@ -43,7 +42,7 @@ function decideVerdict({ metric, baselineMean, testMean, nBaseline, nTest }: Exp
   const hasEnoughValues = Math.min(nBaseline, nTest) >= MIN_EXPERIMENT_VALUE_COUNT;
   if (!hasEnoughValues || baselineMean === null || testMean === null) return 'inconclusive';
   const isWorse = isWorsening(metric, testMean - baselineMean);
-  const size = Math.abs(testMean - baselineMean) + CHANGE_TOLERANCE_POINTS;
+  const size = Math.abs(testMean - baselineMean) + COMPARISON_TOLERANCE;
   if (size >= CLEAR_CHANGE_POINTS) return isWorse ? 'clearlyWorse' : 'clearlyBetter';
   if (size >= POSSIBLE_CHANGE_POINTS) return isWorse ? 'possiblyWorse' : 'possiblyBetter';
   return 'noClearChange';

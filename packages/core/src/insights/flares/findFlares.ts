@@ -1,5 +1,5 @@
 import { fromDayIndex, toDayIndex, type Day } from '../../calendar/day';
-import { dropMissing } from '../../statistics/descriptive';
+import { computeMax, dropMissing } from '../../statistics/descriptive';
 import { listPainMedians } from '../painMedian';
 import {
   getFlareRange,
@@ -98,7 +98,7 @@ function createFlare(
   return {
     startDate: fromDayIndex(timeline.firstDayIndex + startIndex),
     endDate: end ? fromDayIndex(timeline.firstDayIndex + end.index) : null,
-    peakPain: peaks.length > 0 ? Math.max(...peaks) : null,
+    peakPain: computeMax(peaks),
     medianPain: timeline.medians[startIndex] ?? null,
     isStartedManually: timeline.startIndexes.has(startIndex),
     isEndedManually: end?.isManual ?? false,

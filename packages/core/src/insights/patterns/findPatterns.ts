@@ -1,5 +1,6 @@
 import { getRangeEndingOn, type Day, type DayRange } from '../../calendar/day';
 import { computeSum, dropMissing } from '../../statistics/descriptive';
+import { COMPARISON_TOLERANCE } from '../../statistics/rounding';
 import { fitSerialRegression, type Observation } from '../../statistics/serialRegression';
 import { computeWelchPValue } from '../../statistics/tTest';
 import { listHistoryDays, type History, type HistoryDay } from '../history';
@@ -31,8 +32,6 @@ const METRIC_WEIGHTS: Record<Metric, number> = {
 };
 /** The part of a comparison's share that tests for a worsening. The rest tests for an improvement. */
 const WORSENING_SHARE = 0.8;
-/** Absorbs floating-point error, so that an effect of exactly MIN_EFFECT_PCT passes. */
-const EFFECT_TOLERANCE_PCT = 1e-9;
 
 export interface PatternSearch {
   loggedDayCount: number;
@@ -101,7 +100,7 @@ function listCandidates(days: readonly HistoryDay[], factorSeries: readonly Fact
 function testCandidate(candidate: Candidate, totalWeight: number): Pattern | null {
   const { comparison } = candidate;
   const { metric, effectPct, meanWith, meanWithout } = comparison;
-  if (effectPct !== null && Math.abs(effectPct) < MIN_EFFECT_PCT - EFFECT_TOLERANCE_PCT) return null;
+  if (effectPct !== null && Math.abs(effectPct) < MIN_EFFECT_PCT - COMPARISON_TOLERANCE) return null;
   const pValue = computeWelchPValue(candidate.valuesWith, candidate.valuesWithout);
   if (pValue === null || pValue >= MAX_WELCH_P_VALUE) return null;
 
