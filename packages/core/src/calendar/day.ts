@@ -14,6 +14,9 @@ export interface DayRange {
 
 export const daySchema = z.iso.date();
 
+/** 0 is Sunday and 6 is Saturday. */
+export const weekdaySchema = z.int().min(0).max(6);
+
 /** The start of a range that has no lower bound. */
 export const EARLIEST_DAY: Day = '0001-01-01';
 

@@ -57,6 +57,11 @@ export function isFilled(entry: Entry, field: string): boolean {
   return entry.filled.some((symptom) => symptom === field);
 }
 
+/** Whether `symptom` has a value that Bad day did not fill in. */
+export function isRated(entry: Entry, symptom: Symptom): boolean {
+  return entry[symptom] !== null && !isFilled(entry, symptom);
+}
+
 /** An empty Entry is a tombstone: it stays stored so that its timestamps can reject late commands. */
 export function isEntryEmpty(entry: Entry): boolean {
   return (

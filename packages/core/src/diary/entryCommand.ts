@@ -1,5 +1,12 @@
 import type { Instant } from '../calendar/wallClock';
-import { isEntryEmpty, isFilled, type Entry, type EntrySource, type TimestampedField } from './entry';
+import {
+  isEntryEmpty,
+  isFilled,
+  isRated,
+  type Entry,
+  type EntrySource,
+  type TimestampedField,
+} from './entry';
 import { BAD_DAY_RATING, isValidRating, MAX_SLEEP_HOURS, SYMPTOMS, type RatingField } from './ratings';
 import { normalizeRegions, type Region } from './regions';
 import { normalizeTag } from './tags';
@@ -60,8 +67,7 @@ function applyBadDay(entry: Entry, isBadDay: boolean, at: Instant): Entry {
     editedAt: { ...entry.editedAt, badDay: at },
   };
   for (const symptom of SYMPTOMS) {
-    const isRated = entry[symptom] !== null && !isFilled(entry, symptom);
-    if (isRated) continue;
+    if (isRated(entry, symptom)) continue;
     const shouldFill = isBadDay && !isEditedAfter(entry, symptom, at);
     result[symptom] = shouldFill ? BAD_DAY_RATING : null;
     if (shouldFill) result.filled.push(symptom);

@@ -12,10 +12,13 @@ export function normalizeTag(text: string): string {
   return text.normalize('NFC').replaceAll('|', '/').replace(/\s+/g, ' ').trim().toLowerCase();
 }
 
-export const tagFormSchema = z.object({
-  name: z
-    .string()
+/** Normalizes a tag and limits its length. `emptyMessage` is shown when it is missing or blank. */
+export function createTagSchema(emptyMessage: string): z.ZodString {
+  return z
+    .string(emptyMessage)
     .overwrite(normalizeTag)
-    .min(1, 'Type a word or two.')
-    .max(MAX_TAG_LENGTH, `Use ${MAX_TAG_LENGTH} characters or fewer.`),
-});
+    .min(1, emptyMessage)
+    .max(MAX_TAG_LENGTH, `Use ${MAX_TAG_LENGTH} characters or fewer.`);
+}
+
+export const tagFormSchema = z.object({ name: createTagSchema('Type a word or two.') });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Day } from '../calendar/day';
+import { weekdaySchema, type Day } from '../calendar/day';
 import { timeOfDaySchema } from '../calendar/wallClock';
 import { parseDecimal } from '../text/parseDecimal';
 import type { CourseInput } from './courseChanges';
@@ -36,7 +36,7 @@ const fieldsSchema = z.object({
   dose: doseTextSchema,
   scheduleType: z.enum(SCHEDULE_TYPES),
   times: z.array(z.string()),
-  weekdays: z.array(z.int().min(0).max(6)),
+  weekdays: z.array(weekdaySchema),
   intervalDays: z.string(),
   minGapHours: z.string(),
   dailyLimit: z.string(),

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { daySchema, fromDayIndex, getWeekday, toDayIndex, type Day, type DayRange } from '../calendar/day';
+import {
+  daySchema,
+  fromDayIndex,
+  getWeekday,
+  toDayIndex,
+  weekdaySchema,
+  type Day,
+  type DayRange,
+} from '../calendar/day';
 import { DAYS_PER_WEEK } from '../calendar/month';
 import { timeOfDaySchema, type TimeOfDay } from '../calendar/wallClock';
 
@@ -29,9 +37,8 @@ export const scheduleSchema = z.discriminatedUnion('type', [
   z.strictObject({
     type: z.literal('weekdays'),
     times: timesSchema,
-    /** 0 is Sunday and 6 is Saturday. */
     weekdays: z
-      .array(z.int().min(0).max(6))
+      .array(weekdaySchema)
       .min(1)
       .refine(isStrictlyAscending, 'weekdays must be strictly ascending'),
   }),

@@ -2,11 +2,10 @@ import { addDays, getRangeStartingOn, isInRange, MS_PER_DAY, type Day, type DayR
 import { MS_PER_HOUR, MS_PER_MINUTE, toWallClock, type Instant } from '../calendar/wallClock';
 import { formatDay } from '../text/formatDate';
 import { formatCount, formatNumber } from '../text/formatNumber';
-import { OUTLOOK_DAY_COUNT, type PressureDay } from './pressureDay';
+import { OUTLOOK_DAY_COUNT, SMALL_SWING_HPA, type PressureDay } from './pressureDay';
 import { toLocationKey, type SavedLocation } from './savedLocation';
 
 const STALE_AGE_MS = MS_PER_DAY;
-const SMALL_SWING_HPA = 5;
 
 export interface ReadyOutlook {
   kind: 'ready';

@@ -3,6 +3,9 @@ import { daySchema, type Day } from '../calendar/day';
 
 export const OUTLOOK_DAY_COUNT = 5;
 
+/** The outlook calls a swing below this small, and the forecast ignores it. */
+export const SMALL_SWING_HPA = 5;
+
 /** The longest history that the weather provider returns. */
 export const MAX_BACKFILL_DAY_COUNT = 92;
 

@@ -4,6 +4,12 @@ import { daySchema, type Day } from '../calendar/day';
 export const SIGNAL_FIELDS = ['hrvMs', 'restingHr', 'steps'] as const;
 export type SignalField = (typeof SIGNAL_FIELDS)[number];
 
+export const SIGNAL_LABELS: Record<SignalField, string> = {
+  hrvMs: 'Heart rate variability',
+  restingHr: 'Resting heart rate',
+  steps: 'Steps',
+};
+
 /** HealthKit reports SDNN and Health Connect reports RMSSD. Their values are not comparable. */
 export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
 export type HrvMethod = (typeof HRV_METHODS)[number];
@@ -29,6 +35,10 @@ export type BodySignal = z.infer<typeof bodySignalSchema>;
 
 export function createEmptyBodySignal(date: Day): BodySignal {
   return { date, hrvMs: null, hrvMethod: null, restingHr: null, steps: null };
+}
+
+export function hasSignalValue(signal: BodySignal): boolean {
+  return SIGNAL_FIELDS.some((field) => signal[field] !== null);
 }
 
 /** Overwrites `stored` with each value that `incoming` has. An HRV value keeps its own method. */

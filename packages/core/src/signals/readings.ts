@@ -1,4 +1,5 @@
 import { compareDays, type Day } from '../calendar/day';
+import { groupByKey } from '../collections/groupByKey';
 import { computeMean } from '../statistics/descriptive';
 import { SIGNAL_VALUE_SCHEMAS, type BodySignal, type HrvMethod, type SignalField } from './bodySignal';
 
@@ -26,12 +27,7 @@ function computeDailyValue(
 
 /** Averages the valid readings of each date, oldest first. Dates with no valid reading are omitted. */
 export function summarizeReadings(readings: readonly SignalReading[], hrvMethod: HrvMethod): BodySignal[] {
-  const readingsByDate = new Map<Day, SignalReading[]>();
-  for (const reading of readings.filter(isValidReading)) {
-    const dateReadings = readingsByDate.get(reading.date) ?? [];
-    dateReadings.push(reading);
-    readingsByDate.set(reading.date, dateReadings);
-  }
+  const readingsByDate = groupByKey(readings.filter(isValidReading), ({ date }) => date);
 
   const signals = [...readingsByDate].map(([date, dateReadings]): BodySignal => {
     const hrvMs = computeDailyValue(dateReadings, 'hrvMs', 1);

@@ -11,7 +11,13 @@ import {
   type Baseline,
   type SignalFlag,
 } from './baseline';
-import { SIGNAL_FIELDS, type BodySignal, type SignalField } from './bodySignal';
+import {
+  hasSignalValue,
+  SIGNAL_FIELDS,
+  SIGNAL_LABELS,
+  type BodySignal,
+  type SignalField,
+} from './bodySignal';
 
 /** Older values are not shown, so that revoked HealthKit access leads to the no-data state. */
 export const RECENT_SIGNAL_DAY_COUNT = 7;
@@ -37,11 +43,7 @@ export interface SignalDay {
   rows: SignalRow[];
 }
 
-const FIELD_WORDS: Record<SignalField, { label: string; unitSuffix: string }> = {
-  hrvMs: { label: 'Heart rate variability', unitSuffix: ' ms' },
-  restingHr: { label: 'Resting heart rate', unitSuffix: ' bpm' },
-  steps: { label: 'Steps', unitSuffix: '' },
-};
+const UNIT_SUFFIXES: Record<SignalField, string> = { hrvMs: ' ms', restingHr: ' bpm', steps: '' };
 
 const STATUS_TEXTS: Record<SignalStatus, string> = {
   low: 'Lower than usual',
@@ -53,7 +55,7 @@ const STATUS_TEXTS: Record<SignalStatus, string> = {
 };
 
 function formatSignalValue(field: SignalField, value: number): string {
-  return formatNumber(value, 0) + FIELD_WORDS[field].unitSuffix;
+  return formatNumber(value, 0) + UNIT_SUFFIXES[field];
 }
 
 function describeBaseline(field: SignalField, baseline: Baseline): string {
@@ -83,7 +85,7 @@ function describeSignalDay(signals: readonly BodySignal[], signal: BodySignal, t
     const status = getSignalStatus(value, baseline, field === 'steps' && date === today);
     return {
       field,
-      label: FIELD_WORDS[field].label,
+      label: SIGNAL_LABELS[field],
       valueText: value === null ? null : formatSignalValue(field, value),
       baselineText: describeBaseline(field, baseline),
       status,
@@ -104,7 +106,7 @@ export function getSignalPanelRange(today: Day): DayRange {
 export function listSignalDays(signals: readonly BodySignal[], today: Day): SignalDay[] {
   const recentRange = getRangeEndingOn(today, RECENT_SIGNAL_DAY_COUNT);
   const recentSignals = signals.filter(
-    (signal) => isInRange(signal.date, recentRange) && SIGNAL_FIELDS.some((field) => signal[field] !== null),
+    (signal) => isInRange(signal.date, recentRange) && hasSignalValue(signal),
   );
   const shownSignals = dropMissing([
     recentSignals.findLast((signal) => signal.date < today),

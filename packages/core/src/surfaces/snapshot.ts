@@ -8,8 +8,8 @@ import {
   type Slot,
 } from '../calendar/diaryTime';
 import { toInstant, type Instant, type TimeOfDay } from '../calendar/wallClock';
-import { createEmptyDiaryDay, getSlotValue, type DiaryDay } from '../diary/diaryDay';
-import { BAD_DAY_RATING, RATING_FIELDS, SYMPTOMS, type RatingField } from '../diary/ratings';
+import { createEmptyDiaryDay, listSlotRatings, type DiaryDay } from '../diary/diaryDay';
+import { BAD_DAY_RATING, SYMPTOMS, type RatingField } from '../diary/ratings';
 import type { Settings } from '../settings/settings';
 import { describeEntryKey } from './surfaceEdit';
 
@@ -56,12 +56,7 @@ export function getSnapshotRange(now: Instant): DayRange {
 }
 
 function getSlotRatings(diaryDay: DiaryDay, slot: Slot): Ratings {
-  const ratings: Ratings = {};
-  for (const field of RATING_FIELDS) {
-    const value = getSlotValue(diaryDay, slot, field);
-    if (value !== null) ratings[field] = value;
-  }
-  return ratings;
+  return Object.fromEntries(listSlotRatings(diaryDay, slot).map(({ field, value }) => [field, value]));
 }
 
 function buildDaySlots(diaryDay: DiaryDay, eveningStart: TimeOfDay): SnapshotSlot[] {

@@ -1,13 +1,13 @@
 import { compareDays, type Day } from '../calendar/day';
 import type { EntryKey, Slot } from '../calendar/diaryTime';
 import type { Instant } from '../calendar/wallClock';
+import { groupByKey } from '../collections/groupByKey';
 import { listDayEntries, setTooUnwell, type DiaryDay } from '../diary/diaryDay';
 import { createEmptyEntry, isEntryEmpty, type Entry } from '../diary/entry';
 import { SYMPTOMS, type RatingField } from '../diary/ratings';
 import { normalizeRegions } from '../diary/regions';
-import { SIGNAL_FIELDS, type BodySignal, type SignalField } from '../signals/bodySignal';
+import { hasSignalValue, type BodySignal, type SignalField } from '../signals/bodySignal';
 import type { DiaryRecords } from './diaryRecords';
-import { groupByKey } from './groupByKey';
 import type { ImportFile, Observation } from './importFile';
 import { joinNotes } from './joinedNotes';
 import { listChosenObservations, type TrackerChoices } from './trackerChoices';
@@ -93,7 +93,7 @@ export function buildDiaryRecords(
     if (diaryDay.tooUnwell || listDayEntries(diaryDay).length > 0) records.diaryDays.push(diaryDay);
 
     const signal = buildSignal(date, observations);
-    if (SIGNAL_FIELDS.some((field) => signal[field] !== null)) records.signals.push(signal);
+    if (hasSignalValue(signal)) records.signals.push(signal);
 
     const swingHpa = findMaximum(observations, 'swingHpa');
     if (swingHpa !== null) records.pressureSwings.push({ date, swingHpa });

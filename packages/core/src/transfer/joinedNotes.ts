@@ -1,7 +1,7 @@
+import { groupByKey } from '../collections/groupByKey';
 import { MAX_NOTE_LENGTH } from '../diary/entry';
 import { dropMissing } from '../statistics/descriptive';
 import { formatNumber } from '../text/formatNumber';
-import { groupByKey } from './groupByKey';
 import type { Observation } from './importFile';
 import { RefusalError } from './refusal';
 

@@ -1,11 +1,7 @@
 import { SLOTS } from '../calendar/diaryTime';
 import { getSlotValue, setTooUnwell, type DiaryDay } from '../diary/diaryDay';
-import { isEntryEmpty, isFilled, type Entry } from '../diary/entry';
+import { isEntryEmpty, isFilled, isRated, type Entry } from '../diary/entry';
 import { SYMPTOMS, type Symptom } from '../diary/ratings';
-
-function isRated(entry: Entry, symptom: Symptom): boolean {
-  return entry[symptom] !== null && !isFilled(entry, symptom);
-}
 
 /** A real rating always beats a value that Bad day filled in. Otherwise the stored value wins. */
 function selectSymptomSource(stored: Entry, imported: Entry, symptom: Symptom): Entry {

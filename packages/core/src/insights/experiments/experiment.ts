@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getRangeBefore, getRangeStartingOn, type Day, type DayRange } from '../../calendar/day';
 import { RATING_FIELDS, type RatingField } from '../../diary/ratings';
-import { MAX_TAG_LENGTH, normalizeTag, PERIOD_TAG } from '../../diary/tags';
+import { createTagSchema, normalizeTag, PERIOD_TAG } from '../../diary/tags';
 import { getFactorTag, isTagFactor } from '../patterns/factors';
 import { isWorsening, type Comparison } from '../patterns/pattern';
 
@@ -59,11 +59,7 @@ export function canTestTag(tag: string, medicationNames: readonly string[]): boo
 }
 
 export const experimentPlanSchema = z.object({
-  tag: z
-    .string('Choose something to leave out.')
-    .overwrite(normalizeTag)
-    .min(1, 'Choose something to leave out.')
-    .max(MAX_TAG_LENGTH, `Keep it to ${MAX_TAG_LENGTH} characters or fewer.`),
+  tag: createTagSchema('Choose something to leave out.'),
   metric: z.enum(RATING_FIELDS, 'Choose a symptom to watch.'),
 });
 

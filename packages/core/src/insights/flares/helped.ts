@@ -1,16 +1,11 @@
-import { z } from 'zod';
-import { MAX_TAG_LENGTH, normalizeTag } from '../../diary/tags';
+import { createTagSchema } from '../../diary/tags';
 import { formatCount, formatNumber } from '../../text/formatNumber';
 import type { Flare, HelpedRecord } from './flare';
 
 const DEFAULT_HELPED_TAGS = ['rest', 'heat', 'gentle movement', 'a bath', 'extra sleep', 'medication'];
 
 /** The rules for a typed answer to "what helped". */
-export const helpedTagSchema = z
-  .string()
-  .overwrite(normalizeTag)
-  .min(1, 'Type what helped.')
-  .max(MAX_TAG_LENGTH, `Keep it to ${MAX_TAG_LENGTH} characters or fewer.`);
+export const helpedTagSchema = createTagSchema('Type what helped.');
 
 export interface HelpedCount {
   tag: string;

@@ -1,3 +1,4 @@
+import { SMALL_SWING_HPA } from '../../pressure/pressureDay';
 import type { RegressionPrior, WeightPrior } from '../../statistics/ridgeRegression';
 import type { Evening } from './evenings';
 
@@ -26,7 +27,6 @@ interface Feature {
 const FULL_STEPS_EXCESS_RATIO = 0.3;
 const FULL_SLEEP_DEFICIT_HOURS = 1;
 const FULL_SLEEP_QUALITY_DEFICIT = 3;
-const SMALL_SWING_HPA = 5;
 const FULL_SWING_EXCESS_HPA = 5;
 
 function toExposure(excess: number, fullExcess: number): number {

@@ -1,4 +1,5 @@
 import type { LogTimes } from '../../calendar/diaryTime';
+import { groupByKey } from '../../collections/groupByKey';
 import { MAX_RATING, RATING_FIELDS } from '../../diary/ratings';
 import { dropMissing } from '../../statistics/descriptive';
 import { getCellText, parseCell, quoteText, readCell, type CellFormat } from '../csv/csvCell';
@@ -20,7 +21,6 @@ import {
   SYMPTOMS_FORMAT,
   TYPED_TAGS_FORMAT,
 } from '../csv/textFormats';
-import { groupByKey } from '../groupByKey';
 import type { FormatReader, Observation, ObservedValues } from '../importFile';
 import { RefusalError } from '../refusal';
 import {

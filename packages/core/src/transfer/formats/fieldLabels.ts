@@ -1,8 +1,10 @@
 import { RATING_LABELS } from '../../diary/ratings';
+import { SIGNAL_LABELS } from '../../signals/bodySignal';
 import type { ObservedValues } from '../importFile';
 
 export const FIELD_LABELS: Record<keyof ObservedValues, string> = {
   ...RATING_LABELS,
+  ...SIGNAL_LABELS,
   sleepHours: 'Hours of sleep',
   regions: 'Body map',
   tags: 'Tags',
@@ -10,9 +12,6 @@ export const FIELD_LABELS: Record<keyof ObservedValues, string> = {
   badDay: 'Bad day',
   filled: 'Filled in by Bad day',
   tooUnwell: 'Too unwell to log',
-  steps: 'Steps',
-  hrvMs: 'Heart rate variability',
   hrvMethod: 'Heart rate variability method',
-  restingHr: 'Resting heart rate',
   swingHpa: 'Pressure swing',
 };
