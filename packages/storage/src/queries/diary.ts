@@ -8,17 +8,16 @@ import {
 } from '@quiltday/core/diary/diaryDay';
 import { RATING_FIELDS } from '@quiltday/core/diary/ratings';
 import { dropMissing } from '@quiltday/core/statistics/descriptive';
-import { between, getTableColumns, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { between, getTableColumns, inArray, isNotNull, or } from 'drizzle-orm';
 import { splitIntoBatches } from '../batches';
 import { entries, skipDays } from '../schema/diary';
 import type { Database } from '../store';
+import { buildUpsertAssignments } from '../upsert';
 
 const { id: _id, ...entryColumns } = getTableColumns(entries);
 
-/** Upsert assignments that overwrite every column except `id`. */
-const entryAssignments = Object.fromEntries(
-  Object.entries(entryColumns).map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
-);
+/** Overwrites every column except `id`. */
+const entryAssignments = buildUpsertAssignments(entryColumns);
 
 /** SQL equivalent of `hasRating`. */
 export const hasRatingCondition = or(...RATING_FIELDS.map((field) => isNotNull(entries[field])));

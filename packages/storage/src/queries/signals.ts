@@ -1,9 +1,13 @@
 import type { Day, DayRange } from '@quiltday/core/calendar/day';
 import type { BodySignal } from '@quiltday/core/signals/bodySignal';
-import { between, max, sql } from 'drizzle-orm';
+import { between, getTableColumns, max } from 'drizzle-orm';
 import { splitIntoBatches } from '../batches';
 import { bodySignals } from '../schema/signals';
 import type { Database } from '../store';
+import { buildUpsertAssignments } from '../upsert';
+
+const { date: _date, ...valueColumns } = getTableColumns(bodySignals);
+const signalAssignments = buildUpsertAssignments(valueColumns);
 
 /** The dates in `range` that have a stored row, oldest first. */
 export function listBodySignals(db: Database, range: DayRange): Promise<BodySignal[]> {
@@ -28,14 +32,6 @@ export async function saveBodySignals(db: Database, signals: readonly BodySignal
     await db
       .insert(bodySignals)
       .values(batch)
-      .onConflictDoUpdate({
-        target: bodySignals.date,
-        set: {
-          hrvMs: sql`excluded.hrv_ms`,
-          hrvMethod: sql`excluded.hrv_method`,
-          restingHr: sql`excluded.resting_hr`,
-          steps: sql`excluded.steps`,
-        },
-      });
+      .onConflictDoUpdate({ target: bodySignals.date, set: signalAssignments });
   }
 }

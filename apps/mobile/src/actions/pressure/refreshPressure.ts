@@ -5,12 +5,7 @@ import { getOutlookRange } from '@quiltday/core/pressure/outlook';
 import type { DailyPressure } from '@quiltday/core/pressure/pressureDay';
 import { roundCoordinates, toLocationKey, type SavedLocation } from '@quiltday/core/pressure/savedLocation';
 import { getFirstDiaryDate } from '@quiltday/storage/queries/diary';
-import {
-  deleteForecastsFrom,
-  finalizeForecastsBefore,
-  listPressureDays,
-  savePressureDays,
-} from '@quiltday/storage/queries/pressure';
+import { clearForecasts, listPressureDays, savePressureDays } from '@quiltday/storage/queries/pressure';
 import type { Database } from '@quiltday/storage/store';
 import type { LocationService } from '../../types/locationService';
 import type { PressureService } from '../../types/pressureService';
@@ -63,8 +58,7 @@ async function writeFetchedDays(
   const today = toWallClock(fetchedAt).date;
   const locationKey = toLocationKey(location);
   const storedDays = await listPressureDays(db, getBackfillRange(today));
-  await finalizeForecastsBefore(db, today);
-  await deleteForecastsFrom(db, today);
+  await clearForecasts(db, today);
   await savePressureDays(db, selectDaysToSave(storedDays, { days, locationKey, fetchedAt }, today));
 }
 

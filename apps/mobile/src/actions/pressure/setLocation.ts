@@ -5,7 +5,7 @@ import {
   type City,
   type SavedLocation,
 } from '@quiltday/core/pressure/savedLocation';
-import { deleteForecastsFrom, finalizeForecastsBefore } from '@quiltday/storage/queries/pressure';
+import { clearForecasts } from '@quiltday/storage/queries/pressure';
 import type { LocationService } from '../../types/locationService';
 import type { ActionContext } from '../actionContext';
 
@@ -19,10 +19,7 @@ async function saveLocation(
   if (previousLocation && location && toLocationKey(previousLocation) === toLocationKey(location)) return;
 
   const today = toWallClock(clock.getTime()).date;
-  await store.write(async (db) => {
-    await finalizeForecastsBefore(db, today);
-    await deleteForecastsFrom(db, today);
-  });
+  await store.write((db) => clearForecasts(db, today));
 }
 
 /** Requests permission and saves the device's rounded position. On failure the saved location is kept. */
