@@ -3,7 +3,7 @@ import { Hono, type Context } from 'hono';
 import type { Logger } from 'pino';
 import { ApiError, createErrorResponse } from './errors';
 import type { Limits } from './limits';
-import { guardClients } from './middleware/rateLimit';
+import { limitClientRequests } from './middleware/rateLimit';
 import { logRequests } from './middleware/requestLog';
 import type { GenerateBrief } from './providers/briefProvider';
 import type { VerifyReceipt } from './providers/receiptVerifier';
@@ -40,7 +40,7 @@ export function createApp(options: AppOptions): Hono {
     context.header('Cache-Control', 'no-store');
     return next();
   });
-  app.use(guardClients(options.limits, options.getClientAddress));
+  app.use(limitClientRequests(options.limits, options.getClientAddress));
 
   app.route('/', createWeatherRoutes(options));
   app.route('/', createEventRoutes(options));

@@ -1,7 +1,7 @@
 import type { DayRange } from '@quiltday/core/calendar/day';
 import type { Instant } from '@quiltday/core/calendar/wallClock';
 import type { BodySignal } from '@quiltday/core/signals/bodySignal';
-import type { HealthStoreWords } from '@quiltday/core/signals/healthConnection';
+import type { HealthStoreText } from '@quiltday/core/signals/healthConnection';
 
 /**
  * `granted` means that queries are allowed for at least one signal. HealthKit hides a denial, so there it
@@ -9,7 +9,7 @@ import type { HealthStoreWords } from '@quiltday/core/signals/healthConnection';
  */
 export type HealthAccess = 'unavailable' | 'notRequested' | 'denied' | 'granted';
 
-export interface HealthStore extends HealthStoreWords {
+export interface HealthStore extends HealthStoreText {
   /** Never prompts. */
   getAccess: () => Promise<HealthAccess>;
   /** Shows the system prompt, if the system still offers it. */

@@ -21,7 +21,7 @@ export function createRateLimiter({ requestCount, windowSeconds }: RateLimit): E
 }
 
 /** Requires an install token and rate-limits the client. The address comes first: anyone can invent a token. */
-export function guardClients(
+export function limitClientRequests(
   limits: Limits,
   getClientAddress: (context: Context) => string,
 ): MiddlewareHandler {

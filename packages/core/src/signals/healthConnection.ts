@@ -2,7 +2,7 @@ import { RECENT_SIGNAL_DAY_COUNT, type SignalDay } from './signalPanel';
 
 export type HealthConnection = 'unavailable' | 'disconnected' | 'denied' | 'connected';
 
-export interface HealthStoreWords {
+export interface HealthStoreText {
   /** The name that the user knows the store by. */
   displayName: string;
   /** Tells the user where to allow access. */
@@ -14,11 +14,11 @@ export interface HealthNotice {
   action: { kind: 'connect' | 'openSettings'; label: string } | null;
 }
 
-/** What the panel says about the health store, beside or in place of `days`. Null when all is well. */
+/** The panel's notice about the health store. Null when it is connected and `days` is not empty. */
 export function describeHealthConnection(
   connection: HealthConnection,
   days: readonly SignalDay[],
-  { displayName, accessInstructions }: HealthStoreWords,
+  { displayName, accessInstructions }: HealthStoreText,
 ): HealthNotice | null {
   const settingsAction = { kind: 'openSettings', label: `Open ${displayName}` } as const;
   switch (connection) {

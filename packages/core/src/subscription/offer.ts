@@ -24,7 +24,7 @@ export interface OfferDescription {
   terms: string;
 }
 
-const PLAN_WORDS: Record<PlanId, { title: string; period: string }> = {
+const PLAN_LABELS: Record<PlanId, { title: string; period: string }> = {
   monthly: { title: 'Monthly', period: 'month' },
   yearly: { title: 'Yearly', period: 'year' },
 };
@@ -48,7 +48,7 @@ export function parseTrialPeriod(isoPeriod: string): TrialPeriod | null {
 }
 
 export function describeOffer({ planId, priceText, trial }: Offer): OfferDescription {
-  const { title, period } = PLAN_WORDS[planId];
+  const { title, period } = PLAN_LABELS[planId];
   const price = `${priceText} a ${period}`;
   const cancellation = 'To avoid a charge, cancel in your store account at least 24 hours before it is due.';
   if (trial === null) {

@@ -43,17 +43,17 @@ export interface ImportPreview {
 }
 
 function listFieldCounts(summaries: readonly DaySummary[], records: DiaryRecords): FieldCount[] {
-  const countDays = (predicate: (summary: DaySummary) => boolean): number =>
+  const countMatchingDays = (predicate: (summary: DaySummary) => boolean): number =>
     summaries.filter(predicate).length;
   const fieldCounts = [
     ...[...RATING_FIELDS, 'sleepHours' as const].map((field) => ({
       label: FIELD_LABELS[field],
-      dayCount: countDays((summary) => summary[field] !== null),
+      dayCount: countMatchingDays((summary) => summary[field] !== null),
     })),
-    { label: FIELD_LABELS.regions, dayCount: countDays(({ regions }) => regions.length > 0) },
-    { label: FIELD_LABELS.tags, dayCount: countDays(({ tags }) => tags.length > 0) },
-    { label: FIELD_LABELS.note, dayCount: countDays(({ notes }) => notes.length > 0) },
-    { label: FIELD_LABELS.tooUnwell, dayCount: countDays(({ tooUnwell }) => tooUnwell) },
+    { label: FIELD_LABELS.regions, dayCount: countMatchingDays(({ regions }) => regions.length > 0) },
+    { label: FIELD_LABELS.tags, dayCount: countMatchingDays(({ tags }) => tags.length > 0) },
+    { label: FIELD_LABELS.note, dayCount: countMatchingDays(({ notes }) => notes.length > 0) },
+    { label: FIELD_LABELS.tooUnwell, dayCount: countMatchingDays(({ tooUnwell }) => tooUnwell) },
     ...SIGNAL_FIELDS.map((field) => ({
       label: FIELD_LABELS[field],
       dayCount: records.signals.filter((signal) => signal[field] !== null).length,

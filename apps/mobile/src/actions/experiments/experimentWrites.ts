@@ -25,11 +25,11 @@ const REFUSAL_MESSAGES = {
     'An experiment cannot leave out a medication or your period. Talk to your clinician before changing a medication.',
 };
 
-type Refusal = keyof typeof REFUSAL_MESSAGES;
+type RefusalKind = keyof typeof REFUSAL_MESSAGES;
 
-export type StartExperimentOutcome = { kind: 'started' } | { kind: Refusal; message: string };
+export type StartExperimentOutcome = { kind: 'started' } | { kind: RefusalKind; message: string };
 
-function createRefusal(kind: Refusal): StartExperimentOutcome {
+function createRefusal(kind: RefusalKind): StartExperimentOutcome {
   return { kind, message: REFUSAL_MESSAGES[kind] };
 }
 

@@ -6,7 +6,7 @@ type LockContext = ActionContext & { deviceLock: DeviceLock };
 export type UnlockResult = Exclude<AuthenticationResult, 'notEnrolled'>;
 
 /**
- * A device with no passcode cannot authenticate anyone, and would otherwise lock the user out for good.
+ * A device with no passcode cannot authenticate anyone, and would otherwise lock the user out.
  * That happens when the passcode is removed, or when the OS backup restores `appLockOn` to a new device.
  */
 async function authenticateIfEnrolled(deviceLock: DeviceLock, promptMessage: string): Promise<UnlockResult> {

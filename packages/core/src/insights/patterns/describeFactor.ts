@@ -3,7 +3,7 @@ import { capitalizeFirst } from '../../text/formatWords';
 import { getFactorTag, isTagFactor, type Factor, type MeasuredFactor } from './factors';
 import type { Comparison } from './pattern';
 
-const FACTOR_WORDS: Record<MeasuredFactor, { name: string; topic: string }> = {
+const FACTOR_LABELS: Record<MeasuredFactor, { name: string; topic: string }> = {
   shortSleep: { name: 'short sleep', topic: 'Sleep' },
   poorSleep: { name: 'poor sleep', topic: 'Sleep quality' },
   steps: { name: 'a high step count', topic: 'Steps' },
@@ -14,12 +14,12 @@ const FACTOR_WORDS: Record<MeasuredFactor, { name: string; topic: string }> = {
 
 /** The factor inside a sentence: "short sleep", "“stress”". */
 export function getFactorName(factor: Factor): string {
-  return isTagFactor(factor) ? `“${getFactorTag(factor)}”` : FACTOR_WORDS[factor].name;
+  return isTagFactor(factor) ? `“${getFactorTag(factor)}”` : FACTOR_LABELS[factor].name;
 }
 
 /** The factor on a chip or above a card: "Steps", "Stress". */
 export function getFactorLabel(factor: Factor): string {
-  return isTagFactor(factor) ? capitalizeFirst(getFactorTag(factor)) : FACTOR_WORDS[factor].topic;
+  return isTagFactor(factor) ? capitalizeFirst(getFactorTag(factor)) : FACTOR_LABELS[factor].topic;
 }
 
 /** When the first group of a comparison was measured: "after days with over 8,000 steps". */
