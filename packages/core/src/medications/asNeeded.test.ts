@@ -27,14 +27,13 @@ it.each([
 });
 
 it('counts 24 elapsed hours when the clock goes forward', () => {
-  expect(getStatus(['2027-03-27T08:00'], '2027-03-28T08:30').countIn24Hours).toBe(1);
+  expect(getStatus(['2027-03-27T08:00'], '2027-03-28T08:30').countText).toBe('1 dose in the last 24 hours');
 });
 
 it('does not count a skipped dose', () => {
   const logs = [createLog('2027-01-04T08:00', { status: 'skipped' })];
   expect(getAsNeededStatus(SCHEDULE, logs, parseLocalTime('2027-01-04T09:00'))).toEqual({
     lastTakenText: 'No doses logged yet',
-    countIn24Hours: 0,
     countText: 'None in the last 24 hours',
     warnings: [],
   });

@@ -8,7 +8,6 @@ import type { AsNeededSchedule } from './schedule';
 
 export interface AsNeededStatus {
   lastTakenText: string;
-  countIn24Hours: number;
   countText: string;
   /** The entered limits that another dose now would break. An empty list does not mean that it is safe. */
   warnings: string[];
@@ -45,5 +44,5 @@ export function getAsNeededStatus(
     lastTakenAt === null
       ? 'No doses logged yet'
       : `Last taken ${formatRelativeTime(toWallClock(lastTakenAt), toWallClock(now).date)}`;
-  return { lastTakenText, countIn24Hours, countText, warnings };
+  return { lastTakenText, countText, warnings };
 }

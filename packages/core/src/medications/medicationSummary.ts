@@ -28,7 +28,6 @@ export interface CourseSummary extends CoursePeriod {
 }
 
 export interface MedicationSummary {
-  id: string;
   name: string;
   /** The courses in force during the range, oldest first, each with its own adherence. */
   courses: CourseSummary[];
@@ -93,7 +92,6 @@ export function summarizeMedication(
       return { ...period, adherence: computeAdherence(periodDoses, now) };
     });
   return {
-    id: record.id,
     name: record.name,
     courses,
     changes: listMedicationChanges(record.courses).filter(

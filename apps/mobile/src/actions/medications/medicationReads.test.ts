@@ -52,7 +52,12 @@ describe('loadTodayDoses', () => {
     context.setTime('2027-01-05T10:00');
     expect(await context.loadToday()).toMatchObject({
       doses: [],
-      asNeeded: [{ countIn24Hours: 2, lastTakenText: `Last taken today at ${formatTime('08:00')}` }],
+      asNeeded: [
+        {
+          countText: '2 doses in the last 24 hours',
+          lastTakenText: `Last taken today at ${formatTime('08:00')}`,
+        },
+      ],
     });
   });
 
@@ -61,7 +66,7 @@ describe('loadTodayDoses', () => {
     await logAsNeededDose(context, await context.submitAddForm({ scheduleType: 'asNeeded' }));
     context.setTime('2027-06-01T10:00');
     expect((await context.loadToday()).asNeeded).toMatchObject([
-      { countIn24Hours: 0, lastTakenText: expect.stringContaining('January') },
+      { lastTakenText: expect.stringContaining('January') },
     ]);
   });
 });
@@ -122,8 +127,8 @@ describe('loadMedicationDetail', () => {
 
     const { courses, history } = await context.loadDetail(medicationId);
     expect(courses).toMatchObject([
-      { dose: '50 mg', timing: 'current', adherence: { dueCount: 2, takenCount: 1 } },
-      { dose: '25 mg', timing: 'past', lastDate: '2027-01-10', adherence: { dueCount: 7, takenCount: 6 } },
+      { dose: '50 mg', adherence: { dueCount: 2, takenCount: 1 } },
+      { dose: '25 mg', lastDate: '2027-01-10', adherence: { dueCount: 7, takenCount: 6 } },
     ]);
     const firstWeekRows = history.filter(({ date }) => date <= '2027-01-10').flatMap(({ rows }) => rows);
     expect(firstWeekRows.map(({ dose }) => dose)).toEqual(Array(7).fill('25 mg'));

@@ -1,9 +1,9 @@
-import { addDays, getRangeEndingOn, type Day, type DayRange } from '@quiltday/core/calendar/day';
+import { addDays, getRangeEndingOn, type DayRange } from '@quiltday/core/calendar/day';
 import { getDiaryDate } from '@quiltday/core/calendar/diaryTime';
 import { toWallClock, type Instant } from '@quiltday/core/calendar/wallClock';
 import { getAsNeededStatus, type AsNeededStatus } from '@quiltday/core/medications/asNeeded';
 import { canCancelCourse } from '@quiltday/core/medications/courseChanges';
-import { getMedicationState, listCoursePeriods, type CoursePeriod } from '@quiltday/core/medications/courses';
+import { getMedicationState, listCoursePeriods } from '@quiltday/core/medications/courses';
 import { describeCourse, describeCourseDates } from '@quiltday/core/medications/describeMedication';
 import {
   listDoseHistory,
@@ -44,7 +44,6 @@ export interface MedicationList {
 }
 
 interface CourseRow extends CourseSummary {
-  timing: 'past' | 'current' | 'future';
   description: string;
   datesText: string;
   canCancel: boolean;
@@ -98,15 +97,6 @@ export async function loadMedicationList(db: Database, now: Instant): Promise<Me
   };
 }
 
-function getCourseTiming(
-  period: CoursePeriod,
-  { status, course }: MedicationOverview,
-  currentDate: Day,
-): CourseRow['timing'] {
-  if (period.startDate > currentDate) return 'future';
-  return status === 'active' && course.id === period.id ? 'current' : 'past';
-}
-
 /** A medication's page over the diary days of `range`. Null when the medication has been deleted. */
 export async function loadMedicationDetail(
   db: Database,
@@ -124,7 +114,6 @@ export async function loadMedicationDetail(
   const courses = listCoursePeriods(record.courses).map((period) => ({
     ...period,
     adherence: summary.courses.find(({ id }) => id === period.id)?.adherence ?? null,
-    timing: getCourseTiming(period, medication, currentDate),
     description: describeCourse(period),
     datesText: describeCourseDates(period, currentDate),
     canCancel: canCancelCourse(record.courses, period.id, currentDate),
