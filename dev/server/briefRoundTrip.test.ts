@@ -1,8 +1,8 @@
 import { getRangeEndingOn } from '@quiltday/core/calendar/day';
 import { loadReport } from '@quiltday/mobile/src/actions/appointment/loadReport';
 import { requestBrief } from '@quiltday/mobile/src/actions/brief/requestBrief';
-import { createApiClient } from '@quiltday/mobile/src/services/apiClient';
 import { createHttpBriefService } from '@quiltday/mobile/src/services/httpBriefService';
+import { createTestApiClient } from '@quiltday/mobile/test/testApiClient';
 import { createTestReportContext } from '@quiltday/mobile/test/testReportContext';
 import type { BriefCompletion } from '@quiltday/server/providers/briefProvider';
 import { getBriefCredit } from '@quiltday/storage/queries/briefs';
@@ -18,9 +18,7 @@ function createCompletion(summary: string): BriefCompletion {
 /** The phone's action and HTTP adapter, over real SQLite. */
 async function createClient(baseUrl: string) {
   const tokenStore = { getToken: async () => INSTALL_TOKEN, setToken: async () => {} };
-  const apiClient = createApiClient({ baseUrl, tokenStore, createId: () => INSTALL_TOKEN });
-  // Keeps loopback requests away from a proxy that the environment configures.
-  apiClient.defaults.proxy = false;
+  const apiClient = createTestApiClient(baseUrl, tokenStore);
   const context = { ...(await createTestReportContext()), brief: createHttpBriefService(apiClient) };
 
   async function sendRequest() {

@@ -13,5 +13,8 @@ export function createMemoryTokenStore(): TokenStore {
 }
 
 export function createTestApiClient(baseUrl: string, tokenStore = createMemoryTokenStore()) {
-  return createApiClient({ baseUrl, tokenStore, createId: randomUUID });
+  const apiClient = createApiClient({ baseUrl, tokenStore, createId: randomUUID });
+  // In Node, axios would otherwise send loopback requests to a proxy named in the environment.
+  apiClient.defaults.proxy = false;
+  return apiClient;
 }

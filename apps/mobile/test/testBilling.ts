@@ -6,8 +6,8 @@ import { json } from 'node:stream/consumers';
 import { onTestFinished, vi } from 'vitest';
 import { verifySubscriptionRequestSchema } from '@quiltday/contracts/subscription';
 import type { NativeBilling, NativeOffer, NativePurchase } from '../modules/quiltday-billing';
-import { createApiClient } from '../src/services/apiClient';
 import { createStoreBilling } from '../src/services/storeBilling';
+import { createTestApiClient } from './testApiClient';
 
 export const EXPIRES = Date.parse('2027-02-07T20:00Z');
 
@@ -79,16 +79,9 @@ export async function createTestBilling(purchases: NativePurchase[] = []) {
   } satisfies NativeBilling;
 
   const { state: server, baseUrl } = await startVerifyServer();
-  const apiClient = createApiClient({
-    baseUrl,
-    tokenStore: { getToken: async () => null, setToken: async () => {} },
-    createId: () => crypto.randomUUID(),
-  });
-  // In Node, axios would otherwise send loopback requests to a proxy named in the environment.
-  apiClient.defaults.proxy = false;
 
   return {
-    billing: createStoreBilling(nativeBilling, apiClient),
+    billing: createStoreBilling(nativeBilling, createTestApiClient(baseUrl)),
     nativeBilling,
     account,
     server,
