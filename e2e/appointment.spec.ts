@@ -27,10 +27,12 @@ test.describe('the visit notes', () => {
   });
 
   test('become a visit that stays readable after a lapse', async ({ app, page }) => {
-    await app.tapButtons('Save visit', 'Dismiss');
+    await app.tapButtons('Save visit');
+    await expect(app.findRole('heading', 'Visit')).toBeVisible();
+    await app.tapButtons('Back');
     await app.tapPanelButtons('Expire Plus');
     await app.tapButtons(/^Visit, 7 January 2027/);
-    await expect(app.findText('Referred to physio')).toBeVisible();
+    await expect(app.findRole('textbox', 'What changed')).toHaveValue('Referred to physio');
     await expectAccessibleScreen(page, 'Visit');
   });
 });

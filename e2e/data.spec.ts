@@ -20,7 +20,7 @@ async function eraseEverything(app) {
 async function restoreBackup(app, backup) {
   await app.tapButtons(/^Restore from a backup/);
   await app.chooseFile(backup);
-  await app.tapButtons('Replace my diary with this', 'Dismiss');
+  await app.tapButtons(/^(Replace|Restore) my diary/, 'Dismiss');
 }
 
 test.beforeEach(async ({ app }) => {

@@ -75,6 +75,8 @@ test.describe('for a subscriber', () => {
     await rateAndWait(app, 'Fatigue 7');
     await expect(app.findRole('group', 'Pacing')).toContainText('You rated fatigue 7');
     await app.tapPanelButtons('Open');
+    await expect(app.findRole('group', 'Pacing')).toBeInViewport({ ratio: 1 });
+    await app.tapButtons('Back');
     await rateAndWait(app, 'Fatigue 9');
     await app.tapPanelButtons('Leave the app and return');
     // The snapshot is the last step of a refresh, so a second notice would have been delivered by then.

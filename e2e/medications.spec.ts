@@ -29,13 +29,13 @@ test('acceptance 5: stopping and restarting keeps five dose logs and resumes rem
     ['2027-01-05', ['08:00', '14:00']],
   ]) {
     await app.setClock(`${date}T21:00`);
-    for (const time of times) await app.tapButtons(`Taken: Pregabalin at ${time}`, 'Dismiss');
+    for (const time of times) await app.tapButtons(`Taken: Pregabalin at ${time}`);
   }
   await app.openTab('Medications', /^Pregabalin/, 'Stop');
   await app.fillField('Reason (optional)', 'Dizzy');
   await app.tapButtons('Stop');
   await expectPanelText(app, /\D0 scheduled/);
-  await app.tapButtons('Restart');
+  await app.tapButtons('Restart', 'Restart');
   await expect(app.findText(/^Taken at/)).toHaveCount(5);
   await expectPanelText(app, /\D3 scheduled/);
 });
@@ -53,10 +53,38 @@ test('a dose change leaves earlier days on the old dose', async ({ app }) => {
 test('a dose marked taken by mistake can be corrected to skipped', async ({ app }) => {
   await addMedication(app, 'Pregabalin');
   await app.setClock('2027-01-04T09:00');
-  await app.openTab('Today', 'Taken: Pregabalin at 08:00', 'Dismiss', /Taken at 09:00/);
+  await app.openTab('Today', 'Taken: Pregabalin at 08:00', /Taken at 09:00/);
   await app.tapRadios('Skipped');
   await app.tapButtons('Save');
   await expect(app.findText('08:00 dose · Skipped')).toBeVisible();
+});
+
+test('a missed dose can be filled in from its day in History', async ({ app }) => {
+  await addMedication(app, 'Pregabalin');
+  await app.setClock('2027-01-06T09:00');
+  await app.openTab('Today', 'History', /^Monday 4 January/, 'Taken: Pregabalin at 08:00');
+  await expect(app.findText(/^08:00 dose · Taken at 08:00$/)).toBeVisible();
+});
+
+test('editing a planned step keeps its last day', async ({ app }) => {
+  await addMedication(app, 'Pregabalin');
+  await app.tapButtons(/^Pregabalin/, 'Edit');
+  await app.fillField('Dose', '50 mg');
+  await app.pickDateTime('This dose and schedule apply from', '2027-01-14');
+  await app.findRole('switch', 'It has a last day').click();
+  await app.tapButtons('Save', /^Edit the change/);
+  await app.fillField('Dose', '25 mg');
+  await app.tapButtons('Save');
+  await expect(app.findText('25 mg, every day')).toBeVisible();
+  await expect(app.findText('14 January to 20 January')).toBeVisible();
+});
+
+test('closing a sheet with typed text asks first', async ({ app }) => {
+  await addMedication(app, 'Pregabalin');
+  await app.tapButtons(/^Pregabalin/, 'Stop');
+  await app.fillField('Reason (optional)', 'Dizzy');
+  await app.tapButtons('Close', 'Keep editing');
+  await expect(app.findRole('textbox', 'Reason (optional)')).toHaveValue('Dizzy');
 });
 
 test('an as-needed dose past the entered limit is recorded with a warning', async ({ app }) => {

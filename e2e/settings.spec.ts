@@ -49,9 +49,14 @@ test.describe('with the app lock on', () => {
     await expectRatings(app, ['Pain 4']);
   });
 
-  test('leaving the app locks it', async ({ app }) => {
+  test('leaving the app locks it without losing a half-typed form', async ({ app }) => {
+    await app.tapButtons(/^Pressure outlook/);
+    await app.fillField('Or type a town or city', 'Lee');
     await app.tapPanelButtons('Leave the app and return');
     await expect(app.findText('Quiltday is locked')).toBeVisible();
+    await app.selectPanelOptions({ 'Unlock result': 'authenticated' });
+    await app.tapButtons('Unlock');
+    await expect(app.findRole('textbox', 'Or type a town or city')).toHaveValue('Lee');
   });
 
   test('the widgets and the app switcher show no values', async ({ app }) => {

@@ -19,6 +19,15 @@ test('no line is drawn across a missing day', async ({ app }) => {
   await expect.poll(countDrawnLines).toBe(2);
 });
 
+test('a line through ratings of 5 lies on the middle grid line', async ({ app }) => {
+  await importDays(app, 'pain', [5, 5, 5]);
+  await app.openTab('Trends');
+  const chart = app.findRole('img', /^Chart/);
+  const line = await chart.locator('path[stroke="#5B3A7E" i]').first().boundingBox();
+  const grid = await chart.locator('svg').first().boundingBox();
+  expect(line.y + line.height / 2).toBeCloseTo(grid.y + grid.height / 2, 0);
+});
+
 test('a lone rating of 5 is a dot on the middle grid line', async ({ app }) => {
   await rateAndWait(app, 'Pain 5');
   await app.openTab('Trends');

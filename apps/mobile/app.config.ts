@@ -6,6 +6,10 @@ const DARK_BACKGROUND = '#17131B';
 const ACCENT = '#5B3A7E';
 const FACE_ID_USAGE = 'Quiltday uses Face ID to unlock your diary when the app lock is on.';
 
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set in the EAS environment');
+}
+
 const config: ExpoConfig = {
   name: 'Quiltday',
   slug: 'quiltday',
@@ -64,7 +68,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
     'expo-background-task',
-    'expo-localization',
+    // The app is in English, and a mirrored layout would misalign the charts and the body map.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     ['expo-local-authentication', { faceIDPermission: FACE_ID_USAGE }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_USAGE, configureAndroidBackup: false }],

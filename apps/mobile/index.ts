@@ -29,6 +29,7 @@ import { secureTokenStore } from './src/services/secureTokenStore';
 import { createStoreBilling } from './src/services/storeBilling';
 import { systemClock } from './src/services/systemClock';
 import { systemTextScale } from './src/services/systemTextScale';
+import { reloadOnTimeZoneChange } from './src/services/timeZoneReload';
 import type { Services } from './src/types/services';
 
 const baseUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -69,5 +70,6 @@ void registerPacingTask(async () => {
   await refreshDerivedState(runtime);
 });
 
+reloadOnTimeZoneChange();
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -1,5 +1,5 @@
-import { DEVICE_TABLES } from '@quiltday/storage/tableClasses';
 import { deleteDiaryRows } from '@quiltday/storage/queries/erase';
+import { DEVICE_TABLES } from '@quiltday/storage/tableClasses';
 import type { ReactNode } from 'react';
 import { loadSample } from '../samples/loadSample';
 import { DATABASE_FAULTS, databaseFault } from '../services/devDatabase';

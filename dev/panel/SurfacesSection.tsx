@@ -2,6 +2,7 @@ import { MS_PER_HOUR } from '@quiltday/core/calendar/wallClock';
 import { MAX_RATING, RATING_FIELDS, type RatingField } from '@quiltday/core/diary/ratings';
 import type { SurfaceEdit } from '@quiltday/core/surfaces/surfaceEdit';
 import { useState, type ReactNode } from 'react';
+import { devClock } from '../services/devClock';
 import { openDevLink } from '../services/devLinks';
 import {
   inboxFiles,
@@ -10,7 +11,6 @@ import {
   sendSurfaceTap,
   surfaceSnapshot,
 } from '../services/devSurfaces';
-import { devClock } from '../services/devClock';
 import { PanelButton, Section, Select, useDevState } from './controls';
 
 const SOURCES = ['widget', 'watch', 'shortcut'] as const;

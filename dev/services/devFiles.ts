@@ -62,10 +62,6 @@ export const devFiles: FileService = {
     const response = await findCachedResponse(fileName);
     return response ? response.text() : null;
   },
-  deleteCachedFile: async (fileName) => {
-    const cache = await caches.open(CACHE_NAME);
-    await cache.delete(toCacheUrl(fileName));
-  },
   clearCache: async () => {
     await caches.delete(CACHE_NAME);
   },

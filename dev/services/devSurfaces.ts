@@ -1,3 +1,4 @@
+import { getUtcOffsetMinutes } from '@quiltday/core/calendar/wallClock';
 import { INBOX_VERSION, type TapCommand } from '@quiltday/core/surfaces/inboxCommand';
 import type { Snapshot } from '@quiltday/core/surfaces/snapshot';
 import type { SurfaceEdit } from '@quiltday/core/surfaces/surfaceEdit';
@@ -30,7 +31,7 @@ export function sendSurfaceTap(
     version: INBOX_VERSION,
     id: crypto.randomUUID(),
     at,
-    utcOffsetMinutes: -new Date(at).getTimezoneOffset(),
+    utcOffsetMinutes: getUtcOffsetMinutes(at),
     source,
     ...edit,
   };

@@ -1,5 +1,4 @@
-import { toInstant, type Instant } from '@quiltday/core/calendar/wallClock';
-import { getUtcOffsetMinutes } from '@quiltday/core/medications/doseLog';
+import { getUtcOffsetMinutes, toInstant, type Instant } from '@quiltday/core/calendar/wallClock';
 import {
   getNextFiring,
   getRequestFingerprint,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from './components/Toast';
+import { ToastHost } from './components/ToastHost';
 import { CurrentDayProvider } from './contexts/CurrentDayContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { RuntimeContext } from './contexts/RuntimeContext';

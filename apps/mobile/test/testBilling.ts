@@ -1,10 +1,10 @@
+import { verifySubscriptionRequestSchema } from '@quiltday/contracts/subscription';
 import { PRODUCT_IDS } from '@quiltday/core/subscription/products';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { onTestFinished, vi } from 'vitest';
-import { verifySubscriptionRequestSchema } from '@quiltday/contracts/subscription';
 import type { NativeBilling, NativeOffer, NativePurchase } from '../modules/quiltday-billing';
 import { createStoreBilling } from '../src/services/storeBilling';
 import { createTestApiClient } from './testApiClient';

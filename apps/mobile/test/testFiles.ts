@@ -13,7 +13,6 @@ export function createTestFiles() {
     writeCachedText: async (fileName, text) => void cachedTexts.set(fileName, text),
     hasCachedFile: async (fileName) => cachedTexts.has(fileName),
     readCachedText: async (fileName) => cachedTexts.get(fileName) ?? null,
-    deleteCachedFile: async (fileName) => void cachedTexts.delete(fileName),
     clearCache: async () => cachedTexts.clear(),
   };
 

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
 import { getRangeEndingOn, listDays } from '@quiltday/core/calendar/day';
 import { applyDiaryCommand, createEmptyDiaryDay } from '@quiltday/core/diary/diaryDay';
 import { randomUUID } from 'node:crypto';
 import { inspect } from 'node:util';
+import { describe, expect, it } from 'vitest';
 import { createTestConnection, createTestStore } from '../test/sqlite';
 import { NewerDatabaseError } from './migrate';
 import migrations from './migrations.json';

@@ -1,5 +1,6 @@
 import { createTaskQueue } from '@quiltday/core/async/taskQueue';
 import { settingsSchema, type Settings } from '@quiltday/core/settings/settings';
+import { z } from 'zod';
 import type { KeyValueStorage } from '../types/keyValueStorage';
 
 const SETTINGS_KEY = 'quiltday.settings';
@@ -11,9 +12,18 @@ export interface SettingsStore {
   subscribe: (listener: () => void) => () => void;
 }
 
+/** An invalid value falls back to its default, so that it cannot keep the diary from opening. */
+function parseStoredSettings(storedJson: string): Settings {
+  const storedValues = z.record(z.string(), z.unknown()).parse(JSON.parse(storedJson));
+  const invalidKeys = settingsSchema.safeParse(storedValues).error?.issues.map(({ path }) => path[0]) ?? [];
+  const validEntries = Object.entries(storedValues).filter(([key]) => !invalidKeys.includes(key));
+  const settings = settingsSchema.parse(Object.fromEntries(validEntries));
+  return invalidKeys.includes('appLockOn') ? { ...settings, appLockOn: true } : settings;
+}
+
 export async function openSettingsStore(storage: KeyValueStorage): Promise<SettingsStore> {
   const storedJson = await storage.getItem(SETTINGS_KEY);
-  let settings = settingsSchema.parse(JSON.parse(storedJson ?? '{}'));
+  let settings = parseStoredSettings(storedJson ?? '{}');
   const enqueueTask = createTaskQueue();
   const listeners = new Set<() => void>();
 

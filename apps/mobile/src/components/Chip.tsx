@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 13,
+    paddingHorizontal: 11,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderRadius: MIN_TOUCH_SIZE / 2,

@@ -19,7 +19,7 @@ import { FormDateTimeField } from './DateTimeField';
 import { SegmentedControl } from './SegmentedControl';
 import { Sheet, type SheetProps } from './Sheet';
 import { FormTextField } from './TextField';
-import { showToast } from './Toast';
+import { showUndoToast } from './toasts';
 
 interface DoseFormSheetProps extends SheetProps {
   initialValues: DoseLogFormValues;
@@ -92,7 +92,7 @@ export function CorrectDoseSheet({ row, onClose }: { row: DoseRow; onClose: () =
   const undo = useUndoDoseChange();
   const remove = useDeleteDoseLog((change) => {
     onClose();
-    showToast('Record deleted.', { label: 'Undo', onPress: () => undo.run(change) });
+    showUndoToast('Record deleted.', () => undo.run(change));
   });
   const { log, medicationName, time } = row;
   const isScheduled = row.kind === 'scheduled';

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import type { ViewStyle } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/metrics';
 import { Column } from './Layout';
 import { Caption, Text } from './Text';
@@ -19,6 +20,7 @@ export interface FormBinding<Values extends FieldValues, Output> {
 
 /** A control's visible label, with its hint and error. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text preset="captionStrong">{label}</Text>

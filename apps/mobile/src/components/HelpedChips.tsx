@@ -5,7 +5,7 @@ import { useSetFlareHelped } from '../hooks/flares';
 import { Chip, toTextChoices } from './Chip';
 import { Row } from './Layout';
 import { NewTagSheet } from './NewTagSheet';
-import { showToast } from './Toast';
+import { showToast } from './toasts';
 
 export function HelpedChips({ flare, options }: { flare: Flare; options: readonly string[] }): ReactNode {
   const [isAdding, setIsAdding] = useState(false);

@@ -38,7 +38,10 @@ export function Row({ spread = false, wrap = false, style, ...props }: RowProps)
 /** Takes a Row's free width. In a wrapping Row, it wraps when less than `minWidth` (at text scale 1) is free. */
 export function Fill({ minWidth = 0, style, ...props }: ViewProps & { minWidth?: number }): ReactNode {
   const { textScale } = useTheme();
-  return <View style={[{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * textScale }, style]} {...props} />;
+  // With flexShrink, Yoga would zero the basis of a row's only flexible child, and the row would never wrap.
+  return (
+    <View style={[{ flexGrow: 1, flexBasis: minWidth * textScale, maxWidth: '100%' }, style]} {...props} />
+  );
 }
 
 export function Divider(): ReactNode {

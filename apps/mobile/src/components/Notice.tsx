@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { IconText } from './IconText';
 
 const TONES = {
@@ -21,6 +22,7 @@ export interface NoticeProps {
 
 export function Notice({ tone = 'info', text }: NoticeProps): ReactNode {
   const { icon, color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <IconText
       icon={icon}

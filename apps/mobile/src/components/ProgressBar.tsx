@@ -25,9 +25,9 @@ export function ProgressBar({ label, value, max }: { label: string; value: numbe
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={max}
-      aria-valuenow={value}
-      fraction={max === 0 ? 0 : value / max}
+      aria-valuemax={100}
+      aria-valuenow={Math.round((100 * value) / max)}
+      fraction={value / max}
       color={colors.accent}
     />
   );

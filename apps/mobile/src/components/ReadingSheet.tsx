@@ -5,11 +5,12 @@ import { createReadingFormSchema } from '@quiltday/core/measurements/measurement
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useToday } from '../contexts/CurrentDayContext';
-import { useDeleteMeasurement, useSaveReading } from '../hooks/measurements';
+import { useDeleteMeasurement, useInsertMeasurements, useSaveReading } from '../hooks/measurements';
 import { Button } from './Button';
 import { FormDateTimeField } from './DateTimeField';
 import { Sheet } from './Sheet';
 import { FormTextField } from './TextField';
+import { showUndoToast } from './toasts';
 
 export interface ReadingTarget {
   type: MeasurementType;
@@ -26,9 +27,13 @@ export function ReadingSheet({
 }: ReadingTarget & { onClose: () => void }): ReactNode {
   const today = useToday();
   const save = useSaveReading(onClose);
-  const remove = useDeleteMeasurement(onClose);
+  const reinsert = useInsertMeasurements();
+  const remove = useDeleteMeasurement(() => {
+    onClose();
+    if (measurement) showUndoToast('Value deleted.', () => reinsert.run([measurement]));
+  });
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createReadingFormSchema(type.hasSecondValue)),
+    resolver: zodResolver(createReadingFormSchema(type)),
     defaultValues: {
       date,
       value: String(measurement?.value ?? ''),

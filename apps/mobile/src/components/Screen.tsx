@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../contexts/ThemeContext';
 import { SPACING } from '../theme/metrics';
@@ -20,16 +20,20 @@ export function Screen({ header, footer, hasTabBar = false, scrollKey, children 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Only keyboard insets scroll a multiline field into view on iOS, but they cannot lift a footer.
+  const usesKeyboardInsets = Platform.OS === 'ios' && !footer;
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      enabled={!usesKeyboardInsets}
       style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {header}
       <ScrollView
         key={scrollKey}
         tabIndex={0}
+        automaticallyAdjustKeyboardInsets={usesKeyboardInsets}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + (footer ? 0 : bottomInset) }]}
       >

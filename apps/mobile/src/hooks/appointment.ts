@@ -1,7 +1,7 @@
 import { getCreditMonth } from '@quiltday/core/report/brief/briefCredit';
 import type { ReportPeriod } from '@quiltday/core/report/reportPeriod';
 import { findBrief, getBriefCredit, listBriefs } from '@quiltday/storage/queries/briefs';
-import { findVisit, getVisitDraft, listVisits } from '@quiltday/storage/queries/visits';
+import { findVisit, getVisitDraft, listVisits, updateVisitChanges } from '@quiltday/storage/queries/visits';
 import { exportReportPdf } from '../actions/appointment/exportReportPdf';
 import { loadReport } from '../actions/appointment/loadReport';
 import { deleteVisit, saveVisit, updateVisitDraft } from '../actions/appointment/visitWrites';
@@ -31,8 +31,12 @@ export const useBriefCredit = createQueryHook('briefCredit', ({ store, clock }) 
 
 export const useUpdateVisitDraft = createActionHook(updateVisitDraft, {
   allowsOverlap: true,
-  isAutosave: true,
+  autosaveKey: 'visitDraft',
 });
+export const useUpdateVisitChanges = createActionHook(
+  ({ store }, id: string, changes: string) => store.write((db) => updateVisitChanges(db, id, changes)),
+  { allowsOverlap: true, autosaveKey: 'visitChanges' },
+);
 export const useSaveVisit = createActionHook(saveVisit);
 export const useDeleteVisit = createActionHook(deleteVisit);
 export const useExportReportPdf = createActionHook(exportReportPdf, {

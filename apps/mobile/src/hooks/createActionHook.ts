@@ -2,7 +2,7 @@ import type { Database } from '@quiltday/storage/store';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { Runtime } from '../actions/runtime';
-import { showFailureToast } from '../components/Toast';
+import { cancelRetry, hideToast, offerRetry, showErrorToast } from '../components/toasts';
 import { useRuntime } from '../contexts/RuntimeContext';
 
 interface Action<Args extends unknown[], Result> {
@@ -17,27 +17,36 @@ interface ActionHookOptions {
   failureMessage?: string;
   /** By default a run is ignored while another is pending, so that a double tap acts once. */
   allowsOverlap?: boolean;
-  /** An autosave runs during typing, so it does not re-run deferred queries at once. */
-  isAutosave?: boolean;
+  /** Marks an autosave, and names what it saves. It runs during typing, so deferred queries stay deferred. */
+  autosaveKey?: string;
 }
 
 type ActionHook<Args extends unknown[], Result> = (
   onSuccess?: (result: Result) => void,
 ) => Action<Args, Result>;
 
-/** Creates a hook that runs `action`. A thrown error shows a toast that offers Retry. */
+/**
+ * Creates a hook that runs `action` and reports a thrown error in a toast. Only an autosave offers Retry
+ * there: any other action has its own button, and repeating it later could duplicate or delete records.
+ */
 export function createActionHook<Args extends unknown[], Result>(
   action: (runtime: Runtime, ...args: Args) => Promise<Result>,
-  { failureMessage, allowsOverlap = false, isAutosave = false }: ActionHookOptions = {},
+  { failureMessage = 'That did not save.', allowsOverlap = false, autosaveKey }: ActionHookOptions = {},
 ): ActionHook<Args, Result> {
   return function useAction(onSuccess) {
     const runtime = useRuntime();
     const isRunning = useRef(false);
     const mutation = useMutation({
       mutationFn: (args: Args) => action(runtime, ...args),
-      meta: { isAutosave },
-      onSuccess: (result) => onSuccess?.(result),
-      onError: (_error, args) => showFailureToast(() => runAction(...args), failureMessage),
+      meta: { isAutosave: autosaveKey !== undefined },
+      onSuccess: (result) => {
+        if (autosaveKey) cancelRetry(autosaveKey);
+        onSuccess?.(result);
+      },
+      onError: (_error, args) => {
+        if (autosaveKey) offerRetry(autosaveKey, () => runAction(...args));
+        else showErrorToast(`${failureMessage} Please try again.`);
+      },
       onSettled: () => {
         isRunning.current = false;
       },
@@ -46,6 +55,7 @@ export function createActionHook<Args extends unknown[], Result>(
     function runAction(...args: Args): void {
       if (isRunning.current && !allowsOverlap) return;
       isRunning.current = true;
+      if (mutation.isError) hideToast('error');
       mutation.mutate(args);
     }
 

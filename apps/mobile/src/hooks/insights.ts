@@ -1,9 +1,9 @@
+import type { Day } from '@quiltday/core/calendar/day';
+import type { Question } from '@quiltday/core/insights/ask/question';
+import type { Tier } from '@quiltday/core/subscription/gate';
 import { loadAnswer, loadAskFactors } from '../actions/insights/loadAnswer';
 import { loadPatternsView } from '../actions/insights/loadPatterns';
 import { loadTodayInsights } from '../actions/insights/loadTodayInsights';
-import type { Question } from '@quiltday/core/insights/ask/question';
-import type { Day } from '@quiltday/core/calendar/day';
-import type { Tier } from '@quiltday/core/subscription/gate';
 import { createReadHook } from './createQueryHook';
 
 export type { PatternCard, PatternsView } from '../actions/insights/loadPatterns';

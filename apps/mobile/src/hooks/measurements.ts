@@ -1,6 +1,7 @@
 import {
   deleteMeasurement,
   deleteMeasurementType,
+  insertMeasurements,
   listMeasurementTypes,
 } from '@quiltday/storage/queries/measurements';
 import {
@@ -18,5 +19,6 @@ export const useMeasurementHistories = createReadHook('measurementHistories', lo
 
 export const useSaveMeasurementType = createActionHook(saveTypeDefinition);
 export const useSaveReading = createActionHook(saveReading);
+export const useInsertMeasurements = createWriteHook(insertMeasurements);
 export const useDeleteMeasurement = createWriteHook(deleteMeasurement);
 export const useDeleteMeasurementType = createWriteHook(deleteMeasurementType);

@@ -1,4 +1,4 @@
-import type { DayRange } from '@quiltday/core/calendar/day';
+import type { Day, DayRange } from '@quiltday/core/calendar/day';
 import {
   addDoseLog,
   correctDose,
@@ -8,6 +8,7 @@ import {
   undoDoseChange,
 } from '../actions/medications/doseWrites';
 import {
+  loadDayDoses,
   loadMedicationDetail,
   loadMedicationList,
   loadTodayDoses,
@@ -25,8 +26,12 @@ import { createQueryHook } from './createQueryHook';
 
 export type { AsNeededRow, MedicationDetail } from '../actions/medications/medicationReads';
 
-export const useTodayDoses = createQueryHook('todayDoses', ({ store, clock }) =>
+/** `_today` is part of the query key, so yesterday's rows are never displayed once the day has changed. */
+export const useTodayDoses = createQueryHook('todayDoses', ({ store, clock }, _today: Day) =>
   store.read((db) => loadTodayDoses(db, clock.getTime())),
+);
+export const useDayDoses = createQueryHook('dayDoses', ({ store, clock }, date: Day) =>
+  store.read((db) => loadDayDoses(db, date, clock.getTime())),
 );
 export const useMedicationList = createQueryHook('medicationList', ({ store, clock }) =>
   store.read((db) => loadMedicationList(db, clock.getTime())),

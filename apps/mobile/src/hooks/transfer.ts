@@ -1,8 +1,8 @@
-import { getDatabaseSizeBytes } from '@quiltday/storage/queries/databaseSize';
 import type { ImportAnswers, ImportFile } from '@quiltday/core/transfer/importFile';
 import type { ImportPreview } from '@quiltday/core/transfer/importPreview';
 import { readImportFile } from '@quiltday/core/transfer/readImportFile';
 import type { TrackerChoices } from '@quiltday/core/transfer/trackerChoices';
+import { getDatabaseSizeBytes } from '@quiltday/storage/queries/databaseSize';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import { shareBackup } from '../actions/backup/createBackup';
@@ -11,7 +11,6 @@ import {
   previewRestore,
   previewUndoRestore,
   restoreBackup,
-  undoRestore,
 } from '../actions/backup/restoreBackup';
 import { eraseEverything } from '../actions/eraseEverything';
 import { exportDiaryCsv } from '../actions/transfer/exportDiary';
@@ -60,7 +59,6 @@ export const useShareBackup = createActionHook(shareBackup, {
 export const usePreviewRestore = createActionHook(previewRestore, READ_OPTIONS);
 export const usePreviewUndoRestore = createActionHook(previewUndoRestore, READ_OPTIONS);
 export const useRestoreBackup = createActionHook(restoreBackup, WRITE_OPTIONS);
-export const useUndoRestore = createActionHook(undoRestore, WRITE_OPTIONS);
 export const useEraseEverything = createActionHook(eraseEverything, {
   failureMessage: 'Erasing did not finish.',
 });

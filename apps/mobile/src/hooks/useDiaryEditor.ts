@@ -3,18 +3,21 @@ import type { DiaryChange } from '@quiltday/core/diary/diaryChange';
 import {
   applyDiaryCommand,
   createEmptyDiaryDay,
+  getEditedFieldKey,
   type DiaryCommand,
   type DiaryDay,
   type DiaryEdit,
 } from '@quiltday/core/diary/diaryDay';
 import { getDiaryDay } from '@quiltday/storage/queries/diary';
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { saveDiaryCommands, undoDiaryChange } from '../actions/diary/diaryWrites';
-import { showFailureToast } from '../components/Toast';
+import { cancelRetry, offerRetry } from '../components/toasts';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { createActionHook } from './createActionHook';
 import { createReadHook } from './createQueryHook';
+import { useAppStateChange } from './useAppStateChange';
 import { waitForPaint } from './waitForPaint';
 
 interface PendingSave {
@@ -33,10 +36,11 @@ export interface DiaryEditor {
   /** The stored day with the pending edits applied. */
   diaryDay: DiaryDay;
   isSaving: boolean;
-  /** The latest save for this date that has not been undone. */
-  lastChange: DiaryChange | undefined;
+  /** The latest save, for as long as Undo is offered for it. */
+  lastChange: DiaryChange | null;
   saveEdits: SaveDiaryEdits;
   undoChange: (change: DiaryChange) => void;
+  clearLastChange: () => void;
 }
 
 const QUERY_NAME = 'diaryDay';
@@ -50,34 +54,33 @@ export function useDiaryEditor(date: Day): DiaryEditor {
   const query = useDiaryDay(date);
   const undo = useUndoDiaryChange();
   const [pendingSaves, setPendingSaves] = useState<PendingSave[]>([]);
-  const [undoStack, setUndoStack] = useState<DiaryChange[]>([]);
+  const [lastChange, setLastChange] = useState<DiaryChange | null>(null);
 
-  const saveEdits = useCallback<SaveDiaryEdits>(
-    (targetDate, edits, onSaved) => {
-      const at = runtime.clock.getTime();
-      const save: PendingSave = {
-        date: targetDate,
-        commands: edits.map((edit) => ({ ...edit, at, source: 'app' })),
-      };
+  // An Undo offered after an absence would revert a change that the person no longer has in mind.
+  useAppStateChange(() => setLastChange(null));
+  useFocusEffect(useCallback(() => setLastChange(null), []));
 
-      async function attemptSave(): Promise<void> {
-        setPendingSaves((saves) => [...saves, save]);
-        try {
-          await waitForPaint();
-          const change = await saveDiaryCommands(runtime, targetDate, save.commands);
-          queryClient.setQueryData(['immediate', QUERY_NAME, targetDate], change.after);
-          setUndoStack((changes) => [...changes, change]);
-          onSaved?.(change);
-        } catch {
-          showFailureToast(() => void attemptSave());
-        } finally {
-          setPendingSaves((saves) => saves.filter((pendingSave) => pendingSave !== save));
-        }
-      }
-      void attemptSave();
-    },
-    [runtime, queryClient],
-  );
+  async function writeEdits(...[targetDate, edits, onSaved]: Parameters<SaveDiaryEdits>): Promise<void> {
+    const at = runtime.clock.getTime();
+    const save: PendingSave = {
+      date: targetDate,
+      commands: edits.map((edit) => ({ ...edit, at, source: 'app' })),
+    };
+    setPendingSaves((saves) => [...saves, save]);
+    try {
+      await waitForPaint();
+      const change = await saveDiaryCommands(runtime, targetDate, save.commands);
+      for (const edit of edits) cancelRetry(getEditedFieldKey(targetDate, edit));
+      queryClient.setQueryData(['immediate', QUERY_NAME, targetDate], change.after);
+      setLastChange(change);
+      onSaved?.(change);
+    } catch {
+      for (const edit of edits)
+        offerRetry(getEditedFieldKey(targetDate, edit), () => void writeEdits(targetDate, [edit]));
+    } finally {
+      setPendingSaves((saves) => saves.filter((pendingSave) => pendingSave !== save));
+    }
+  }
 
   const storedDay = query.data;
   const diaryDay = useMemo(
@@ -89,11 +92,16 @@ export function useDiaryEditor(date: Day): DiaryEditor {
     [pendingSaves, storedDay, date],
   );
 
-  function undoChange(change: DiaryChange): void {
-    setUndoStack((changes) => changes.filter((stackedChange) => stackedChange !== change));
-    undo.run(change);
-  }
-
-  const lastChange = undoStack.findLast((change) => change.after.date === date);
-  return { query, diaryDay, isSaving: pendingSaves.length > 0, lastChange, saveEdits, undoChange };
+  return {
+    query,
+    diaryDay,
+    isSaving: pendingSaves.length > 0,
+    lastChange: lastChange?.after.date === date ? lastChange : null,
+    saveEdits: (...args) => void writeEdits(...args),
+    undoChange: (change) => {
+      setLastChange(null);
+      undo.run(change);
+    },
+    clearLastChange: () => setLastChange(null),
+  };
 }

@@ -4,15 +4,18 @@ import { createDebouncedTask } from '../actions/refresh/debouncedTask';
 import { refreshDerivedState, syncExternalSources } from '../actions/refresh/refreshApp';
 import { handleDoseResponse } from '../actions/reminders/handleDoseResponse';
 import type { Runtime } from '../actions/runtime';
-import { showFailureToast } from '../components/Toast';
+import { showErrorToast } from '../components/toasts';
 import { useRuntime } from '../contexts/RuntimeContext';
 
 const REFRESH_DELAY_MS = 700;
 
 function startRefreshLoop(runtime: Runtime): () => void {
+  let hasLastRunSucceeded = true;
   const refresh = createDebouncedTask(async () => {
     const hasSucceeded = await refreshDerivedState(runtime);
-    if (!hasSucceeded) showFailureToast(refresh.runNow, 'Reminders and widgets may be out of date.');
+    if (hasLastRunSucceeded && !hasSucceeded)
+      showErrorToast('Reminders and widgets may be out of date. Quiltday will keep trying.');
+    hasLastRunSucceeded = hasSucceeded;
   }, REFRESH_DELAY_MS);
 
   // Timers are suspended in the background, so a change made there cannot wait for the debounce.

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getCurrentEntryKey } from '../actions/diary/currentEntryKey';
 import { useCurrentEntryKey } from '../contexts/CurrentDayContext';
 import { useRuntime } from '../contexts/RuntimeContext';
+import { useAppStateChange } from './useAppStateChange';
 
 export interface EntrySelection {
   /** The Entry on screen. */
@@ -12,11 +13,13 @@ export interface EntrySelection {
   selectSlot: (slot: Slot) => void;
 }
 
-/** Today's Entry: the clock's slot, unless the person has chosen the other one since that slot began. */
+/** Today's Entry: the clock's slot, or the one chosen since the slot began and the app came to the foreground. */
 export function useTodayEntryKey(): EntrySelection {
   const runtime = useRuntime();
   const clockKey = useCurrentEntryKey();
   const [override, setOverride] = useState<{ clockKey: EntryKey; slot: Slot } | null>(null);
+
+  useAppStateChange(() => setOverride(null));
 
   const applyOverride = (key: EntryKey): EntryKey =>
     override && isSameEntryKey(override.clockKey, key) ? { date: key.date, slot: override.slot } : key;

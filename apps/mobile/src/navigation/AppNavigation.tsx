@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { hideToast } from '../components/toasts';
 import { useTheme } from '../contexts/ThemeContext';
 import { useRefreshLoop } from '../hooks/useRefreshLoop';
 import { useTrackEvent } from '../hooks/useTrackEvent';
@@ -72,7 +73,10 @@ export function AppNavigation(): ReactNode {
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={handleReady}
-      onStateChange={trackScreenChange}
+      onStateChange={() => {
+        hideToast('undo');
+        trackScreenChange();
+      }}
     >
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <RootStack />

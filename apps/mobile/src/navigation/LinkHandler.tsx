@@ -1,3 +1,4 @@
+import { getNoticeId, NOTICE_KINDS } from '@quiltday/core/insights/notices';
 import { parseAppLink, type LinkScreen } from '@quiltday/core/surfaces/appLink';
 import { describeEditConfirmation, type SurfaceEdit } from '@quiltday/core/surfaces/surfaceEdit';
 import { CommonActions, useNavigation } from '@react-navigation/native';
@@ -5,7 +6,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
-import { showToast } from '../components/Toast';
+import { showToast, showUndoToast } from '../components/toasts';
 import { useCurrentEntryKey } from '../contexts/CurrentDayContext';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { useSettings } from '../contexts/SettingsContext';
@@ -31,7 +32,7 @@ function ConfirmEditSheet({ edit, onClose }: { edit: SurfaceEdit; onClose: () =>
   const undo = useUndoLinkEdit();
   const save = useSaveLinkEdit((change) => {
     onClose();
-    showToast('Saved.', { label: 'Undo', onPress: () => undo.run(change) });
+    showUndoToast('Saved.', () => undo.run(change));
   });
   return (
     <Sheet title="Add this to your diary?" hasFailed={save.hasFailed} onClose={onClose}>
@@ -56,7 +57,10 @@ export function LinkHandler(): ReactNode {
     navigation.dispatch(CommonActions.navigate(name, tab && { screen: tab }, { pop: true }));
   }
 
-  const handleNotificationOpen = useEffectEvent(() => openScreen('today'));
+  const handleNotificationOpen = useEffectEvent((requestId: string) => {
+    if (NOTICE_KINDS.map(getNoticeId).includes(requestId)) navigation.navigate('Advice');
+    else openScreen('today');
+  });
   const handleUrl = useEffectEvent((url: string) => {
     const link = parseAppLink(url);
     if (link?.kind === 'screen') openScreen(link.screen);
@@ -65,7 +69,7 @@ export function LinkHandler(): ReactNode {
   });
 
   useEffect(() => links.subscribe((url) => handleUrl(url)), [links]);
-  useEffect(() => notifier.onOpen(() => handleNotificationOpen()), [notifier]);
+  useEffect(() => notifier.onOpen((requestId) => handleNotificationOpen(requestId)), [notifier]);
 
   return pendingEdit && <ConfirmEditSheet edit={pendingEdit} onClose={() => setPendingEdit(null)} />;
 }

@@ -20,8 +20,8 @@ import { FlaresPage } from '../pages/flares/FlaresPage';
 import { GetHelpPage } from '../pages/getHelp/GetHelpPage';
 import { GoalsPage } from '../pages/goals/GoalsPage';
 import { HistoryPage } from '../pages/history/HistoryPage';
-import { MeasurementTypePage } from '../pages/measurements/MeasurementTypePage';
 import { MeasurementsPage } from '../pages/measurements/MeasurementsPage';
+import { MeasurementTypePage } from '../pages/measurements/MeasurementTypePage';
 import { AddMedicationPage } from '../pages/medications/AddMedicationPage';
 import { EditMedicationPage } from '../pages/medications/EditMedicationPage';
 import { MedicationPage } from '../pages/medications/MedicationPage';
@@ -37,6 +37,7 @@ import { PrivacyPage } from '../pages/settings/PrivacyPage';
 import { RemindersPage } from '../pages/settings/RemindersPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { SurfacesPage } from '../pages/settings/SurfacesPage';
+import { AdvicePage } from '../pages/today/AdvicePage';
 import type { StackParams } from '../types/routes';
 import { Tabs } from './Tabs';
 
@@ -54,7 +55,8 @@ export function RootStack(): ReactNode {
       )}
       <Stack.Screen name="EntryDetail" component={EntryDetailPage} />
       <Stack.Screen name="CatchUp" component={CatchUpPage} />
-      <Stack.Screen name="History" component={HistoryPage} />
+      {/* A swipe across History changes the month, so only a swipe from the edge goes back. */}
+      <Stack.Screen name="History" component={HistoryPage} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="Day" component={DayPage} />
       <Stack.Screen name="Questionnaires" component={QuestionnairesPage} />
       <Stack.Screen name="Instrument" component={InstrumentPage} />
@@ -67,6 +69,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Goals" component={GoalsPage} />
       <Stack.Screen name="Measurements" component={MeasurementsPage} />
       <Stack.Screen name="MeasurementType" component={MeasurementTypePage} />
+      <Stack.Screen name="Advice" component={AdvicePage} />
       <Stack.Screen name="Ask" component={AskPage} />
       <Stack.Screen name="Flares" component={FlaresPage} />
       <Stack.Screen name="Flare" component={FlarePage} />

@@ -1,5 +1,6 @@
 import { toInstant, toWallClock } from '@quiltday/core/calendar/wallClock';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import type { DateTimePickerProps } from '../types/dateTimePicker';
 
@@ -19,6 +20,12 @@ export function NativeDateTimePicker({
   onCancel,
 }: DateTimePickerProps): ReactNode {
   const date = useMemo(() => toPickerDate(mode, value), [mode, value]);
+  // The picker is a native modal, which would stay usable above the lock screen.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && onCancel());
+    return () => subscription.remove();
+  }, [onCancel]);
+
   return (
     <DateTimePickerModal
       isVisible

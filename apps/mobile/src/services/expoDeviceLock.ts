@@ -28,13 +28,15 @@ export const expoDeviceLock: DeviceLock = {
     if (result.success) return 'authenticated';
     return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
   },
-  setAppSwitcherProtection: (isEnabled) => {
+  setAppSwitcherProtection: async (isEnabled) => {
     if (Platform.OS === 'ios') {
       return isEnabled
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync();
     }
     // Android's FLAG_SECURE blanks the app switcher and also blocks screenshots.
-    return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    // A recreated activity loses the flag, and the library skips a repeated call unless it is reset first.
+    await allowScreenCaptureAsync();
+    if (isEnabled) await preventScreenCaptureAsync();
   },
 };

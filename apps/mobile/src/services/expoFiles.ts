@@ -66,7 +66,6 @@ export const expoFiles: FileService = {
     const file = getCachedFile(fileName);
     return file.exists ? file.text() : null;
   },
-  deleteCachedFile: (fileName) => deleteIfExists(getCachedFile(fileName)),
   clearCache: async () => {
     for (const name of CACHE_DIRECTORY_NAMES) await deleteIfExists(new Directory(Paths.cache, name));
   },

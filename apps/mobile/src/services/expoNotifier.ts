@@ -127,6 +127,9 @@ export function createExpoNotifier(): Notifier {
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => {
+      // On Android even a request that needs no prompt pauses the activity, which would trigger the app lock.
+      const permission = toPermission(await Notifications.getPermissionsAsync());
+      if (permission !== 'undetermined') return permission;
       // Android 13 shows the prompt only after a channel exists.
       await ensureRegistered();
       const options = { ios: { allowAlert: true, allowSound: true } };

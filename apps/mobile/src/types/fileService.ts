@@ -22,8 +22,6 @@ export interface FileService {
   hasCachedFile: (fileName: string) => Promise<boolean>;
   /** Null when the file does not exist. */
   readCachedText: (fileName: string) => Promise<string | null>;
-  /** Does nothing when the file does not exist. */
-  deleteCachedFile: (fileName: string) => Promise<void>;
   /** Deletes every export, PDF, picked copy and file written by `writeCachedText`. */
   clearCache: () => Promise<void>;
 }

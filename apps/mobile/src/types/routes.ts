@@ -27,11 +27,12 @@ export type StackParams = {
   QuestionnaireResult: { id: string };
   GetHelp: undefined;
   AddMedication: undefined;
-  EditMedication: { id: string };
+  EditMedication: { id: string; courseId?: string };
   Medication: { id: string };
   Goals: undefined;
   Measurements: undefined;
   MeasurementType: { id: string };
+  Advice: undefined;
   Ask: Partial<Question>;
   Flares: undefined;
   Flare: { date: Day };

@@ -6,8 +6,17 @@ export const BODY_FIGURE_HEIGHT = 380;
 export const BODY_VIEWS = ['front', 'back'] as const;
 export type BodyView = (typeof BODY_VIEWS)[number];
 
+interface Rectangle {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 export interface BodyShape {
   region: Region;
+  /** Larger than the shape, so that a tap just outside a limb still selects it. */
+  touchArea: Rectangle;
   /** SVG path data in a BODY_FIGURE_WIDTH by BODY_FIGURE_HEIGHT view box. */
   path: string;
   /** SVG transform attribute. */
@@ -27,6 +36,14 @@ const LIMB_PATHS = {
   hip: 'M49 175C59 179 69 181 78.5 181L78.5 214C70 222 54 224 43 220C42 204 45 188 49 175Z',
   leg: 'M43 223C55 227 70 225 78 218C78 238 75 258 73 278C72 288 74 300 73 314C72 330 69 344 69 356C69 362 72 368 71 373C70 377 52 378 48 375C45 371 54 364 55 356C55 342 48 326 48 308C48 296 51 288 50 278C47 260 43 242 43 223Z',
 };
+const TOUCH_AREAS = {
+  head: { x: 44, y: 0, width: 72, height: 65 },
+  upperTorso: { x: 46, y: 65, width: 68, height: 68 },
+  lowerTorso: { x: 46, y: 133, width: 68, height: 44 },
+  arm: { x: 0, y: 65, width: 46, height: 165 },
+  hip: { x: 36, y: 177, width: 44, height: 46 },
+  leg: { x: 30, y: 223, width: 50, height: 157 },
+} satisfies Record<string, Rectangle>;
 const LIMBS = ['arm', 'hip', 'leg'] as const;
 const MIRROR_TRANSFORM = `translate(${BODY_FIGURE_WIDTH} 0) scale(-1 1)`;
 
@@ -36,15 +53,32 @@ export const BODY_SIDES = {
   back: ['left', 'right'],
 } as const;
 
+function mirrorRectangle(rectangle: Rectangle): Rectangle {
+  return { ...rectangle, x: BODY_FIGURE_WIDTH - rectangle.x - rectangle.width };
+}
+
 export function listBodyShapes(view: BodyView): BodyShape[] {
   const [viewerLeft, viewerRight] = BODY_SIDES[view];
   return [
-    { region: 'head/neck', path: HEAD_PATH },
-    { region: view === 'front' ? 'chest' : 'upper back', path: UPPER_TORSO_PATH },
-    { region: view === 'front' ? 'abdomen' : 'lower back', path: LOWER_TORSO_PATH },
+    { region: 'head/neck', path: HEAD_PATH, touchArea: TOUCH_AREAS.head },
+    {
+      region: view === 'front' ? 'chest' : 'upper back',
+      path: UPPER_TORSO_PATH,
+      touchArea: TOUCH_AREAS.upperTorso,
+    },
+    {
+      region: view === 'front' ? 'abdomen' : 'lower back',
+      path: LOWER_TORSO_PATH,
+      touchArea: TOUCH_AREAS.lowerTorso,
+    },
     ...LIMBS.flatMap((limb): BodyShape[] => [
-      { region: `${viewerLeft} ${limb}`, path: LIMB_PATHS[limb] },
-      { region: `${viewerRight} ${limb}`, path: LIMB_PATHS[limb], transform: MIRROR_TRANSFORM },
+      { region: `${viewerLeft} ${limb}`, path: LIMB_PATHS[limb], touchArea: TOUCH_AREAS[limb] },
+      {
+        region: `${viewerRight} ${limb}`,
+        path: LIMB_PATHS[limb],
+        transform: MIRROR_TRANSFORM,
+        touchArea: mirrorRectangle(TOUCH_AREAS[limb]),
+      },
     ]),
   ];
 }

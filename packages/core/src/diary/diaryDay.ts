@@ -31,6 +31,12 @@ function isSleepField(field: string): field is SleepField {
   return SLEEP_FIELDS.some((sleepField) => sleepField === field);
 }
 
+/** Equal for any two edits that set the same stored value. */
+export function getEditedFieldKey(date: Day, edit: DiaryEdit): string {
+  const isPerDate = edit.kind === 'tooUnwell' || isSleepField(edit.kind);
+  return isPerDate ? `${date}/${edit.kind}` : `${date}/${edit.slot}/${edit.kind}`;
+}
+
 export function createEmptyDiaryDay(date: Day): DiaryDay {
   return { date, morning: null, evening: null, tooUnwell: false };
 }

@@ -22,3 +22,8 @@ export function createTagSchema(emptyMessage: string): z.ZodString {
 }
 
 export const tagFormSchema = z.object({ name: createTagSchema('Type a word or two.') });
+
+/** Also matches custom and imported tags, such as "period cramps". */
+export function isPeriodRelatedTag(tag: string): boolean {
+  return /\bperiods?\b|menstru/.test(tag);
+}

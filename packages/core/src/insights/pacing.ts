@@ -1,5 +1,5 @@
-import { listDayEntries, type DiaryDay } from '../diary/diaryDay';
 import type { TimeOfDay } from '../calendar/wallClock';
+import { listDayEntries, type DiaryDay } from '../diary/diaryDay';
 import { isFilled } from '../diary/entry';
 import type { Baseline } from '../signals/baseline';
 import { dropMissing } from '../statistics/descriptive';

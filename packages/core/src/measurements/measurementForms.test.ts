@@ -3,7 +3,11 @@ import { SUGGESTED_MEASUREMENT_TYPES } from './measurement';
 import { createMeasurementTypeFormSchema, createReadingFormSchema } from './measurementForms';
 
 function parseReading(value, hasSecondValue = false) {
-  return createReadingFormSchema(hasSecondValue).safeParse({ date: '2027-01-07', value, value2: '' });
+  return createReadingFormSchema({ hasSecondValue, unit: 'kg' }).safeParse({
+    date: '2027-01-07',
+    value,
+    value2: '',
+  });
 }
 
 it.each([
@@ -32,4 +36,12 @@ it('refuses a type name that exists in another letter case', () => {
   expect(createMeasurementTypeFormSchema(['WATER']).safeParse(SUGGESTED_MEASUREMENT_TYPES[0]).success).toBe(
     false,
   );
+});
+
+it.each([
+  ['120', '80', true],
+  ['80', '120', false],
+])('accepts a blood pressure of %s over %s: %s', (value, value2, expected) => {
+  const schema = createReadingFormSchema({ hasSecondValue: true, unit: 'mmHg' });
+  expect(schema.safeParse({ date: '2027-01-07', value, value2 }).success).toBe(expected);
 });

@@ -33,12 +33,20 @@ export interface ReadingFormValues {
   value2: string;
 }
 
-export function createReadingFormSchema(hasSecondValue: boolean): z.ZodType<DailyReading, ReadingFormValues> {
-  return z.object({
-    date: daySchema,
-    value: valueTextSchema,
-    value2: hasSecondValue ? valueTextSchema : z.string().transform(() => null),
-  });
+export function createReadingFormSchema({
+  hasSecondValue,
+  unit,
+}: MeasurementTypeDefinition): z.ZodType<DailyReading, ReadingFormValues> {
+  return z
+    .object({
+      date: daySchema,
+      value: valueTextSchema,
+      value2: hasSecondValue ? valueTextSchema : z.string().transform(() => null),
+    })
+    .refine(({ value, value2 }) => unit !== 'mmHg' || value2 === null || value > value2, {
+      path: ['value'],
+      error: 'The upper number should be the larger one.',
+    });
 }
 
 export function createMeasurementTypeFormSchema(

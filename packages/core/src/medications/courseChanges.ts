@@ -2,7 +2,7 @@ import type { Day } from '../calendar/day';
 import type { WallClock } from '../calendar/wallClock';
 import { findCourseOn, getMedicationState, hasEndedBefore, isContinuation } from './courses';
 import type { Course } from './medication';
-import type { Schedule } from './schedule';
+import { iterateDoseDates, type Schedule } from './schedule';
 
 export type CourseInput = Pick<Course, 'dose' | 'schedule' | 'startDate' | 'endDate'>;
 
@@ -44,8 +44,9 @@ function insertCourse(courses: readonly Course[], course: Course): Course[] {
   if (previous && isContinuation(previous, course.startDate) && hasSameRegimen(previous, course)) {
     return [...earlierCourses.slice(0, -1), { ...previous, endDate: course.endDate }, ...plannedCourses];
   }
-  // The course takes over its whole first date, so that date's earlier doses must stay tracked.
-  const { trackedFrom } = findCourseOn(courses, course.startDate) ?? course;
+  // The course takes over its whole first date, so that date's earlier doses stay tracked unless stopped.
+  const replacedCourse = findCourseOn(courses, course.startDate);
+  const { trackedFrom } = replacedCourse?.stopTime === null ? replacedCourse : course;
   return [...earlierCourses, { ...course, trackedFrom }, ...plannedCourses];
 }
 
@@ -94,12 +95,24 @@ export function stopCourses(courses: readonly Course[], now: WallClock, stopReas
   return [...startedCourses.slice(0, -1), stoppedCourse];
 }
 
-/** Opens a course at `now` with the last dose and schedule. An every-N-days count restarts. */
-export function restartCourses(courses: readonly Course[], courseId: string, now: WallClock): Course[] {
+/** The first day to offer for Restart. An every-N-days schedule keeps its interval since the last due date. */
+export function suggestRestartDate({ schedule }: Course, currentDate: Day): Day {
+  if (schedule.type !== 'everyNDays') return currentDate;
+  const [nextDoseDate = currentDate] = iterateDoseDates(schedule, currentDate, null);
+  return nextDoseDate;
+}
+
+/** Opens a course on `startDate` with the last dose and schedule. An every-N-days count restarts. */
+export function restartCourses(
+  courses: readonly Course[],
+  courseId: string,
+  now: WallClock,
+  startDate: Day,
+): Course[] {
   const { status, course } = getMedicationState(courses, now.date);
   if (status !== 'stopped') return [...courses];
-  const schedule = setAnchorDate(course.schedule, now.date);
-  const input = { dose: course.dose, schedule, startDate: now.date, endDate: null };
+  const schedule = setAnchorDate(course.schedule, startDate);
+  const input = { dose: course.dose, schedule, startDate, endDate: null };
   return insertCourse(courses, createCourse(courseId, course.medicationId, input, now));
 }
 

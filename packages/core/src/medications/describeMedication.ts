@@ -89,17 +89,16 @@ export function describeMedicationChange(change: MedicationChange): string {
       const { dose, schedule } = change.previousCourse;
       const isSameSchedule = formatSchedule(schedule) === formatSchedule(course.schedule);
       const hasTwoDoseTexts = dose !== '' && course.dose !== '' && dose !== course.dose;
-      return isSameSchedule && hasTwoDoseTexts
-        ? `Changed from ${dose} to ${course.dose}`
-        : `Changed to: ${describeCourse(course)}`;
+      if (!hasTwoDoseTexts) return `Changed to: ${describeCourse(course)}`;
+      return `Changed from ${dose} to ${isSameSchedule ? course.dose : describeCourse(course)}`;
     }
   }
 }
 
-/** "Taken 26 of 30 doses (86%), 1 skipped, 3 not recorded". Rounds down, so 100% means every dose. */
+/** "Taken 26 of 30 doses (86%), 1 skipped, 3 not recorded". 100% means every dose. */
 export function describeAdherence(adherence: Adherence): string {
   const { dueCount, takenCount, skippedCount, notRecordedCount } = adherence;
-  const percentage = Math.floor((takenCount * 100) / dueCount);
+  const percentage = takenCount === dueCount ? 100 : Math.min(99, Math.round((takenCount * 100) / dueCount));
   const parts = [`Taken ${formatNumber(takenCount)} of ${formatCount(dueCount, 'dose')} (${percentage}%)`];
   if (skippedCount > 0) parts.push(`${formatNumber(skippedCount)} skipped`);
   if (notRecordedCount > 0) parts.push(`${formatNumber(notRecordedCount)} not recorded`);

@@ -5,8 +5,6 @@ import type { DoseLog, DoseStatus, MedicationWithCourses } from './medication';
 /** Taken or Skip, and when. */
 export type DoseOutcome = Pick<DoseLog, 'status' | 'takenAt' | 'utcOffsetMinutes'>;
 
-export { getUtcOffsetMinutes };
-
 export function createDoseOutcome(status: DoseStatus, takenAt: Instant): DoseOutcome {
   return { status, takenAt, utcOffsetMinutes: getUtcOffsetMinutes(takenAt) };
 }

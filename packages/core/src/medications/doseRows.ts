@@ -6,7 +6,7 @@ import { getTakenWallClock } from './doseLog';
 import { createDuePredicate, listDoses, type Dose } from './doses';
 import type { DoseLog, DoseStatus, MedicationRecord } from './medication';
 
-type UnloggedState = 'upcoming' | 'due' | 'notRecorded';
+type UnloggedState = 'upcoming' | 'due' | 'notRecorded' | 'untracked';
 
 /** A dose as Today and the dose history display it. */
 export interface DoseRow extends Dose {
@@ -27,6 +27,7 @@ const UNLOGGED_STATE_LABELS: Record<UnloggedState, string> = {
   upcoming: 'Later',
   due: 'Due',
   notRecorded: 'Not recorded',
+  untracked: 'Before tracking began',
 };
 
 function describeLog(log: DoseLog, dose: Dose): string {
@@ -42,6 +43,8 @@ function listDoseRows(record: MedicationRecord, range: DayRange, now: Instant): 
   const isDue = createDuePredicate(now);
   const getUnloggedState = (dose: Dose): UnloggedState => {
     if (!isDue(dose)) return 'upcoming';
+    // Calling these due would invite the person to take several doses at once.
+    if (!dose.isTracked) return 'untracked';
     return toDiaryDate(dose) < today ? 'notRecorded' : 'due';
   };
 
@@ -55,11 +58,10 @@ function listDoseRows(record: MedicationRecord, range: DayRange, now: Instant): 
   });
 }
 
-/** The doses of the diary day at `now`, in time order. As-needed doses have their own summary row. */
-export function listTodayDoseRows(records: readonly MedicationRecord[], now: Instant): DoseRow[] {
-  const today = getDiaryDate(now);
+/** The doses of the diary day `date`, in time order. As-needed doses have their own summary row. */
+export function listDayDoseRows(records: readonly MedicationRecord[], date: Day, now: Instant): DoseRow[] {
   return records
-    .flatMap((record) => listDoseRows(record, { start: today, end: today }, now))
+    .flatMap((record) => listDoseRows(record, { start: date, end: date }, now))
     .filter((row) => row.kind !== 'asNeeded')
     .sort(
       (left, right) =>
@@ -71,7 +73,7 @@ export function listTodayDoseRows(records: readonly MedicationRecord[], now: Ins
 export function listDoseHistory(record: MedicationRecord, range: DayRange, now: Instant): DoseHistoryDay[] {
   const history: DoseHistoryDay[] = [];
   for (const row of listDoseRows(record, range, now)) {
-    if (!row.log && (row.state === 'upcoming' || !row.isTracked)) continue;
+    if (row.state === 'upcoming' || row.state === 'untracked') continue;
     const date = toDiaryDate(row);
     const lastDay = history.at(-1);
     if (lastDay?.date === date) lastDay.rows.push(row);

@@ -5,8 +5,13 @@ import { createCourse, createDailySchedule, createRecord } from '../../test/medi
 import { parseLocalTime, setTimeZone, timeZoneArbitrary } from '../../test/time';
 import { addDays, listDays } from '../calendar/day';
 import { toDateTimeKey, toInstant } from '../calendar/wallClock';
-import { listTodayDoseRows } from './doseRows';
+import { getDiaryDate } from '../calendar/diaryTime';
+import { listDayDoseRows } from './doseRows';
 import { findNextDose, listDoses } from './doses';
+
+function listTodayDoseRows(records, now) {
+  return listDayDoseRows(records, getDiaryDate(now), now);
+}
 
 it('schedules every 2 days from 13 March 2027 in New York next on 15 March at 08:00', () => {
   setTimeZone('America/New_York');

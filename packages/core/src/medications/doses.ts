@@ -11,7 +11,7 @@ import {
 import { findCourseOn, intersectPeriod, listCoursePeriods, type CoursePeriod } from './courses';
 import { findScheduledLog, getTakenWallClock } from './doseLog';
 import type { Course, DoseLog, MedicationRecord } from './medication';
-import { getScheduleTimes, iterateDoseDates, listDoseDates } from './schedule';
+import { getScheduleTimes, hasDosesOn, iterateDoseDates, listDoseDates } from './schedule';
 
 /** Identifies a scheduled dose. `date` is a calendar date, not a diary date. */
 export interface DoseKey extends WallClock {
@@ -68,6 +68,13 @@ function createUnscheduledDose(courses: readonly Course[], log: DoseLog): Dose {
   };
 }
 
+/** A course restarted on the day of a Stop takes over the doses that were due earlier that day. */
+function wasDueBeforeStop(course: Course, { date, time }: WallClock): boolean {
+  if (course.endDate !== date || course.stopTime === null || time >= course.stopTime) return false;
+  const wasScheduled = hasDosesOn(course.schedule, date) && getScheduleTimes(course.schedule).includes(time);
+  return wasScheduled && createScheduledDose(course, { date, time }).isTracked;
+}
+
 /**
  * The scheduled doses on the dates of `calendarRange`, oldest first, without their logs. A dose that
  * Stop cancelled is included only when `isLogged` returns true for it.
@@ -84,6 +91,7 @@ export function listScheduledDoses(
     for (const date of listDoseDates(period.schedule, periodRange)) {
       for (const time of getScheduleTimes(period.schedule)) {
         const dose = createScheduledDose(period, { date, time });
+        dose.isTracked ||= courses.some((course) => wasDueBeforeStop(course, dose));
         if (!isCancelledByStop(period, dose) || isLogged(dose)) doses.push(dose);
       }
     }

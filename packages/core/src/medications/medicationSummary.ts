@@ -75,6 +75,19 @@ export function listMedicationChanges(courses: readonly Course[]): MedicationCha
   });
 }
 
+/** On the day of a dose change, a dose already logged with the old dose text belongs to the old course. */
+function findDoseCourse(courses: readonly Course[], { date, log }: Dose): Course | undefined {
+  const index = courses.findLastIndex(({ startDate }) => startDate <= date);
+  const course = courses[index];
+  const previousCourse = courses[index - 1];
+  const isOldDose =
+    log !== null &&
+    course?.startDate === date &&
+    log.dose !== course.dose &&
+    log.dose === previousCourse?.dose;
+  return isOldDose ? previousCourse : course;
+}
+
 /** Summarizes the diary days of `range`. `record.logs` must cover that range. */
 export function summarizeMedication(
   record: MedicationRecord,
@@ -86,9 +99,7 @@ export function summarizeMedication(
   const courses = listCoursePeriods(record.courses)
     .filter((period) => intersectPeriod(period, range) !== null)
     .map((period) => {
-      const periodDoses = doses.filter(
-        ({ date }) => date >= period.startDate && (period.lastDate === null || date <= period.lastDate),
-      );
+      const periodDoses = doses.filter((dose) => findDoseCourse(record.courses, dose)?.id === period.id);
       return { ...period, adherence: computeAdherence(periodDoses, now) };
     });
   return {

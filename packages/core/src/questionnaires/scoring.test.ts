@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { INSTRUMENTS } from './instruments';
-import { getBand, scoreAnswers } from './scoring';
+import { findResumeIndex, getBand, scoreAnswers } from './scoring';
 
 const AREAS_IN_FOUR_REGIONS = [
   'neck',
@@ -124,4 +124,8 @@ it.each([
   ['WPI_SSS', createCriteriaAnswers(0, 0, { headache: 2 }), /headache.* true or false/],
 ])('refuses invalid %s answers by name (case %#)', (type, answers, expectedMessage) => {
   expect(() => scoreAnswers(type, answers)).toThrow(expectedMessage);
+});
+
+it('resumes on the painful areas when nothing after them is answered', () => {
+  expect(findResumeIndex('WPI_SSS', { areas: ['neck'] })).toBe(0);
 });

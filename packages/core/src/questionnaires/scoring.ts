@@ -77,5 +77,7 @@ export function scoreAnswers(type: QuestionnaireType, answers: Record<string, un
 export function findResumeIndex(type: QuestionnaireType, answers: Answers): number {
   const { items } = INSTRUMENTS[type];
   const index = items.findIndex((item) => answers[item.key] === undefined);
-  return index === -1 ? items.length - 1 : index;
+  if (index === -1) return items.length - 1;
+  // A multiple choice counts as answered from its first tap, so it may be incomplete.
+  return items[index - 1]?.kind === 'areas' ? index - 1 : index;
 }

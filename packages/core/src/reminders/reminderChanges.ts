@@ -1,5 +1,5 @@
 import { addDays } from '../calendar/day';
-import { getDiaryDate, toDiaryDate } from '../calendar/diaryTime';
+import { getDiaryDate } from '../calendar/diaryTime';
 import { MS_PER_HOUR, toInstant, type Instant } from '../calendar/wallClock';
 import { listDoses, type Dose } from '../medications/doses';
 import type { MedicationRecord } from '../medications/medication';
@@ -56,19 +56,18 @@ export function diffPlan(
 
 /**
  * Ids of delivered notifications that ask for nothing any more: the renewal notice, and reminders of doses
- * that were logged, moved or cancelled. `records` must have logs from the earliest delivered dose onwards.
+ * that were logged, moved or cancelled. So are those from before yesterday, which look like today's.
  */
 export function listObsoleteDeliveryIds(
   delivered: readonly DeliveredNotification[],
   records: readonly MedicationRecord[],
+  now: Instant,
 ): string[] {
+  const unloggedDoseIds = new Set(listUnloggedDoses(records, now).map(createDatedDoseId));
   const isObsolete = (notification: DeliveredNotification): boolean => {
     const doseKey = resolveDoseKey(notification);
     if (!doseKey) return notification.requestId === RENEWAL_NOTICE_ID;
-    const record = records.find(({ id }) => id === doseKey.medicationId);
-    const diaryDate = toDiaryDate(doseKey);
-    const doses = record ? listDoses(record, { start: diaryDate, end: diaryDate }) : [];
-    return !doses.some((dose) => dose.time === doseKey.time && dose.log === null);
+    return !unloggedDoseIds.has(createDatedDoseId(doseKey));
   };
   return delivered.filter(isObsolete).map(({ requestId }) => requestId);
 }

@@ -41,7 +41,7 @@ describe('the headline', () => {
   it.each([
     [6, 'Pain averaged 5.0 of 10, down from 6.0. No flares found.'],
     [4, 'Pain averaged 5.0 of 10, up from 4.0. No flares found.'],
-    [5, 'Pain averaged 5.0 of 10, as before. No flares found.'],
+    [5, 'Pain averaged 5.0 of 10, the same as the period before. No flares found.'],
     [null, 'Pain averaged 5.0 of 10. No flares found.'],
   ])('compares pain 5 with a previous mean of %s', (previousPain, expected) => {
     const days = [

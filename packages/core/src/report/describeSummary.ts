@@ -52,7 +52,7 @@ function describePain({ metrics }: PeriodSummary): string {
   if (!pain?.current) return 'No pain ratings in this period.';
   const average = `Pain averaged ${formatMean(pain.current.mean)} of ${MAX_RATING}`;
   if (!pain.previous || pain.difference === null) return `${average}.`;
-  if (pain.difference === 0) return `${average}, as before.`;
+  if (pain.difference === 0) return `${average}, the same as the period before.`;
   return `${average}, ${pain.difference > 0 ? 'up' : 'down'} from ${formatMean(pain.previous.mean)}.`;
 }
 
@@ -76,7 +76,7 @@ function describeDifference(
   previousValue: number,
   formatValue: (value: number) => string,
 ): string {
-  if (difference === 0) return `Also ${formatValue(previousValue)} before`;
+  if (difference === 0) return `No change from ${formatValue(previousValue)}`;
   return `${difference > 0 ? 'Up' : 'Down'} ${formatValue(Math.abs(difference))} from ${formatValue(previousValue)}`;
 }
 

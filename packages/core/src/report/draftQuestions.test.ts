@@ -50,10 +50,14 @@ describe('drafted questions', () => {
     expect(draftForPatterns(pattern)).toEqual([expected]);
   });
 
-  it('cover only the top three patterns', () => {
-    expect(
-      draftForPatterns({}, { metric: 'fog' }, { metric: 'fatigue' }, { metric: 'regionCount' }),
-    ).toHaveLength(3);
+  it('cover only the top three factors', () => {
+    expect(draftForPatterns({}, { factor: 'tag:a' }, { factor: 'tag:b' }, { factor: 'tag:c' })).toHaveLength(
+      3,
+    );
+  });
+
+  it('ask once about each factor', () => {
+    expect(draftForPatterns({}, { metric: 'fog' })).toHaveLength(1);
   });
 
   it('pass the form with the longest tag', () => {

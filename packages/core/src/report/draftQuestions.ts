@@ -26,13 +26,16 @@ function draftPatternQuestion(pattern: Pattern): string {
   return `${observation} ${describeCondition(pattern)}. ${isWorse ? 'What could help?' : 'Could I build on that?'}`;
 }
 
-/** One question for each meaningful score change within the period, then one for each top pattern. */
+/** One question for each meaningful score change within the period, then one for each top factor. */
 export function draftQuestions(summary: PeriodSummary, rankedPatterns: readonly Pattern[]): string[] {
   const scoreQuestions = summary.scores
     .filter((score) => isInRange(score.date, summary.range))
     .map((score) => draftScoreQuestion(score, summary.range.end));
+  const strongestPerFactor = rankedPatterns.filter(
+    (pattern) => rankedPatterns.find(({ factor }) => factor === pattern.factor) === pattern,
+  );
   return [
     ...dropMissing(scoreQuestions),
-    ...rankedPatterns.slice(0, TOP_PATTERN_COUNT).map(draftPatternQuestion),
+    ...strongestPerFactor.slice(0, TOP_PATTERN_COUNT).map(draftPatternQuestion),
   ];
 }

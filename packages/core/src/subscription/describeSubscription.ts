@@ -26,15 +26,10 @@ export const PAID_FEATURE_DESCRIPTIONS: Record<PaidFeature, Description> = {
 };
 
 /** The subscription's summary in Settings. */
-export function describeSubscription(subscription: StoredSubscription | null, now: Instant): Description {
-  if (subscription === null) {
-    return { title: 'Free', detail: `Charts and lists show the last ${FREE_DAY_COUNT} days.` };
-  }
+export function describeSubscription(subscription: StoredSubscription | null, now: Instant): string {
+  if (subscription === null) return `Without Plus, charts and lists show the last ${FREE_DAY_COUNT} days.`;
   const endDate = formatDay(toWallClock(subscription.proExpires).date, 'dayMonthYear');
   return isPlusActive(subscription, now)
-    ? {
-        title: 'Quiltday Plus',
-        detail: `Active until ${endDate}. It renews then, unless you have cancelled.`,
-      }
-    : { title: 'Free', detail: `Plus ended on ${endDate}. Everything you logged is kept.` };
+    ? `Active until ${endDate}. It renews then, unless you have cancelled.`
+    : `Plus ended on ${endDate}. Everything you logged is kept.`;
 }

@@ -30,6 +30,10 @@ export async function insertVisits(db: Database, rows: readonly Visit[]): Promis
   for (const batch of splitIntoBatches(rows)) await db.insert(visits).values(batch);
 }
 
+export async function updateVisitChanges(db: Database, id: string, changes: string): Promise<void> {
+  await db.update(visits).set({ changes }).where(eq(visits.id, id));
+}
+
 export async function deleteVisitRow(db: Database, id: string): Promise<void> {
   await db.delete(visits).where(eq(visits.id, id));
 }

@@ -64,25 +64,9 @@ export function canUndoRestore({ files }: FileContext): Promise<boolean> {
   return files.hasCachedFile(UNDO_FILE_NAME);
 }
 
-/** An undo also discards whatever was logged since the restore, so it has the same preview. */
+/** An undo is a restore of the cached copy, so it has the same preview and can itself be undone. */
 export async function previewUndoRestore(context: FileContext): Promise<RestorePreview | Refusal> {
   const text = await context.files.readCachedText(UNDO_FILE_NAME);
   if (text === null) return createRefusal('The copy of your earlier diary is no longer on this phone.');
   return previewRestore(context, text);
-}
-
-function deleteUndoFile({ files }: FileContext): Promise<void> {
-  return files.deleteCachedFile(UNDO_FILE_NAME);
-}
-
-/** `backup` comes from `previewUndoRestore`. */
-export async function undoRestore(
-  context: FileContext,
-  backup: Backup,
-  onProgress?: ProgressListener,
-): Promise<RestoreResult> {
-  await context.store.write((db) => replaceDiaryTables(db, backup.tables, onProgress));
-  // The undo has committed, so it must not be reported as failed. An undeleted file is only offered again.
-  await deleteUndoFile(context).catch(() => undefined);
-  return applyPreferences(context, backup);
 }

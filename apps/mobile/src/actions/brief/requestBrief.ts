@@ -1,12 +1,12 @@
 import { getRangeEndingOn } from '@quiltday/core/calendar/day';
 import { getDiaryDate } from '@quiltday/core/calendar/diaryTime';
+import type { Instant } from '@quiltday/core/calendar/wallClock';
 import { BRIEF_DAY_COUNT, type Brief } from '@quiltday/core/report/brief/brief';
 import { getCreditMonth } from '@quiltday/core/report/brief/briefCredit';
 import { buildBriefRecords } from '@quiltday/core/report/brief/briefRecords';
 import type { BriefFailure } from '@quiltday/core/report/brief/describeBrief';
 import type { PeriodRecords } from '@quiltday/core/report/periodRecords';
 import { canUseFeature, getTier } from '@quiltday/core/subscription/gate';
-import type { Instant } from '@quiltday/core/calendar/wallClock';
 import { getBriefCredit, incrementBriefUsage, insertBrief } from '@quiltday/storage/queries/briefs';
 import { getLastEraseTime } from '@quiltday/storage/queries/erase';
 import type { Store } from '@quiltday/storage/store';

@@ -14,11 +14,7 @@ async function askQuestion(question: Partial<Question>, tier: Tier) {
 }
 
 describe('loadAnswer', () => {
-  const paidQuestions: Partial<Question>[] = [
-    { period: 'last90Days' },
-    { period: 'last365Days' },
-    { template: 'monthComparison' },
-  ];
+  const paidQuestions: Partial<Question>[] = [{ period: 'last90Days' }, { period: 'last365Days' }];
 
   it.each(paidQuestions)('locks %j on the free tier', async (question) => {
     expect(await askQuestion(question, 'free')).toEqual({ kind: 'locked' });

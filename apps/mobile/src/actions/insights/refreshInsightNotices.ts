@@ -85,8 +85,18 @@ async function refreshNotice(
   });
 }
 
+/** The card that explains a notice shows only on the notice's own diary day. */
+async function dismissPastNotices({ clock, notifier }: NoticeContext): Promise<void> {
+  const today = getDiaryDate(clock.getTime());
+  const noticeIds = NOTICE_KINDS.map(getNoticeId);
+  for (const { requestId, deliveredAt } of await notifier.listDelivered()) {
+    if (noticeIds.includes(requestId) && getDiaryDate(deliveredAt) < today) await notifier.dismiss(requestId);
+  }
+}
+
 /** Schedules, sends or cancels today's forecast and pacing notices. Changes no row when they are up to date. */
 export async function refreshInsightNotices(context: NoticeContext): Promise<void> {
+  await dismissPastNotices(context);
   await recordEarlySteps(context);
   for (const kind of NOTICE_KINDS) await refreshNotice(context, kind);
 }

@@ -19,7 +19,10 @@ describe('loadTodayDoses', () => {
   it('ends the diary day with a 03:59 dose and starts it with a 04:00 dose', async () => {
     const context = await createMedicationContext(MONDAY_MORNING);
     await context.submitAddForm({ times: ['03:59', '04:00'] });
-    expect(await context.listTodayStates()).toEqual(['2027-01-04 04:00 due', '2027-01-05 03:59 upcoming']);
+    expect(await context.listTodayStates()).toEqual([
+      '2027-01-04 04:00 untracked',
+      '2027-01-05 03:59 upcoming',
+    ]);
   });
 
   it("leaves Tuesday's dose due when Monday's 22:00 dose is taken on Tuesday at 00:20", async () => {

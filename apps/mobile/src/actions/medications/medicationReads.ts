@@ -1,4 +1,4 @@
-import { addDays, getRangeEndingOn, type DayRange } from '@quiltday/core/calendar/day';
+import { addDays, getRangeEndingOn, type Day, type DayRange } from '@quiltday/core/calendar/day';
 import { getDiaryDate } from '@quiltday/core/calendar/diaryTime';
 import { toWallClock, type Instant } from '@quiltday/core/calendar/wallClock';
 import { getAsNeededStatus, type AsNeededStatus } from '@quiltday/core/medications/asNeeded';
@@ -7,7 +7,7 @@ import { getMedicationState, listCoursePeriods } from '@quiltday/core/medication
 import { describeCourse, describeCourseDates } from '@quiltday/core/medications/describeMedication';
 import {
   listDoseHistory,
-  listTodayDoseRows,
+  listDayDoseRows,
   type DoseHistoryDay,
   type DoseRow,
 } from '@quiltday/core/medications/doseRows';
@@ -85,7 +85,14 @@ async function loadAsNeededRow(
 export async function loadTodayDoses(db: Database, now: Instant): Promise<TodayDoses> {
   const records = await listMedicationRecords(db, getRecentRange(now));
   const asNeededRows = await Promise.all(records.map((record) => loadAsNeededRow(db, record, now)));
-  return { doses: listTodayDoseRows(records, now), asNeeded: asNeededRows.filter((row) => row !== null) };
+  return {
+    doses: listDayDoseRows(records, getDiaryDate(now), now),
+    asNeeded: asNeededRows.filter((row) => row !== null),
+  };
+}
+
+export async function loadDayDoses(db: Database, date: Day, now: Instant): Promise<DoseRow[]> {
+  return listDayDoseRows(await listMedicationRecords(db, { start: date, end: date }), date, now);
 }
 
 export async function loadMedicationList(db: Database, now: Instant): Promise<MedicationList> {

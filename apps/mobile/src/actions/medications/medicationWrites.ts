@@ -1,4 +1,4 @@
-import { addDays } from '@quiltday/core/calendar/day';
+import { addDays, type Day } from '@quiltday/core/calendar/day';
 import { toWallClock, type WallClock } from '@quiltday/core/calendar/wallClock';
 import {
   canCancelCourse,
@@ -83,10 +83,20 @@ export function stopMedication(context: ActionContext, medicationId: string, rea
   }));
 }
 
-export function restartMedication(context: ActionContext, medicationId: string): Promise<void> {
+/** Restarts today if `startDate` is omitted or has passed. */
+export function restartMedication(
+  context: ActionContext,
+  medicationId: string,
+  startDate?: Day,
+): Promise<void> {
   const now = toWallClock(context.clock.getTime());
   return modifyMedication(context, medicationId, now, ({ courses }) => ({
-    courses: restartCourses(courses, context.createId(), now),
+    courses: restartCourses(
+      courses,
+      context.createId(),
+      now,
+      startDate && startDate > now.date ? startDate : now.date,
+    ),
   }));
 }
 

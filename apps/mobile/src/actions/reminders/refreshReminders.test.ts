@@ -26,6 +26,17 @@ describe('refreshReminders', () => {
     expect(context.notifier.getState()).toBe(stateAfterFirstRun);
   });
 
+  it.each([
+    ['2027-01-05T20:00', 1],
+    ['2027-01-06T07:00', 0],
+  ])('at %s, leaves %s unanswered reminders of Monday in the tray', async (dateTime, expectedCount) => {
+    await context.submitAddForm({ scheduleType: 'weekdays', weekdays: [1] });
+    await refreshReminders(context);
+    context.setTime(dateTime);
+    await refreshReminders(context);
+    expect(listDeliveryTimes()).toHaveLength(expectedCount);
+  });
+
   it('sends one reminder, at 17:50, when 16:00 is moved to 17:50 at 15:00', async () => {
     const medicationId = await context.submitAddForm({ times: ['16:00'] });
     await refreshReminders(context);

@@ -23,8 +23,8 @@ async function applyCurrentPlan({ store, settings, clock, notifier }: ReminderCo
     notifier.listDelivered(),
   ]);
   const now = clock.getTime();
-  const earliestTime = Math.min(now, ...delivered.map(({ deliveredAt }) => deliveredAt));
-  const range = { start: addDays(getDiaryDate(earliestTime), -1), end: addDays(getDiaryDate(now), 1) };
+  const today = getDiaryDate(now);
+  const range = { start: addDays(today, -1), end: addDays(today, 1) };
   const records = await store.read((db) => listMedicationRecords(db, range));
 
   const plan = planReminders(records, settings.get(), now);
@@ -36,7 +36,7 @@ async function applyCurrentPlan({ store, settings, clock, notifier }: ReminderCo
     // An outdated request would be delivered if permission were granted again outside the app.
     else if (scheduled.some(({ id }) => id === request.id)) await notifier.cancel(request.id);
   }
-  for (const requestId of listObsoleteDeliveryIds(delivered, records)) await notifier.dismiss(requestId);
+  for (const requestId of listObsoleteDeliveryIds(delivered, records, now)) await notifier.dismiss(requestId);
 }
 
 /** Makes the pending and delivered reminders match the stored facts. Idempotent, and writes no record. */

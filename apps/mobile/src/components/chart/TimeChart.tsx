@@ -30,7 +30,6 @@ interface TimeChartProps {
   markedRanges?: readonly DayRange[];
 }
 
-const MAX_DOT_COUNT = 14;
 const MAX_DAYS_WITH_DAY_LABELS = 180;
 const HORIZONTAL_INSET = 4;
 const MARK_HEIGHT = 6;
@@ -102,7 +101,6 @@ export function TimeChart({
                   width={width}
                   height={height}
                   color={colors[color]}
-                  showsAllDots={points.length <= MAX_DOT_COUNT}
                 />
               ))}
             </>

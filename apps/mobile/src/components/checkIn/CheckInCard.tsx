@@ -33,7 +33,11 @@ export function CheckInCard({ editor, selection }: CheckInProps): ReactNode {
   const entry = diaryDay[slot];
   const isFieldFilled = (field: RatingField): boolean => entry !== null && isFilled(entry, field);
 
-  const selectSlot = useStableCallback(selection.selectSlot);
+  const selectSlot = useStableCallback((selectedSlot: Slot) => {
+    editor.clearLastChange();
+    selection.selectSlot(selectedSlot);
+  });
+
   const saveRating = useStableCallback((field: RatingField, value: number, wasSelected: boolean) => {
     const target = selection.getTargetKey();
     const isRepeatedTap = isSameEntryKey(target, selection.entryKey) && wasSelected && !isFieldFilled(field);

@@ -47,7 +47,7 @@ export function CheckInFooter({ editor, selection }: CheckInProps): ReactNode {
             onPress={toggleTooUnwell}
           />
         )}
-        {lastChange && (
+        {lastChange && !diaryDay.tooUnwell && (
           <Button variant="text" label="Undo" accessibleName="Undo last change" onPress={undoLastChange} />
         )}
         {hasRatings && <Button variant="text" label="Clear" onPress={openClearSheet} />}
@@ -60,6 +60,6 @@ export function CheckInFooter({ editor, selection }: CheckInProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: -6, columnGap: 8 },
+  footer: { marginTop: -6, columnGap: 12 },
   status: { minWidth: 66 },
 });

@@ -48,7 +48,7 @@ export function LogTimeFields(): ReactNode {
         />
       ))}
       <Caption>
-        Today moves on to the evening at {formatTime(getEveningStart(settings))}. Anything you log before{' '}
+        From {formatTime(getEveningStart(settings))}, what you log counts as evening. Anything before{' '}
         {formatTime(DIARY_DAY_START)} counts for the evening before.
       </Caption>
     </>

@@ -14,7 +14,7 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Caption, Heading, Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { showToast } from '../../components/toasts';
 import { useBriefCredit, usePrepareBrief, useRequestBrief } from '../../hooks/appointment';
 
 function ConsentSheet({

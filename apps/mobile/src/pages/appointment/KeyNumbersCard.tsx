@@ -9,10 +9,10 @@ import {
 } from '@quiltday/core/report/describeSummary';
 import type { PeriodSummary } from '@quiltday/core/report/periodSummary';
 import { memo, type ReactNode } from 'react';
-import { TextListCard } from './TextListCard';
 import { Card } from '../../components/Card';
 import { Column, Divider, Fill, Row } from '../../components/Layout';
 import { Caption, Heading, Text } from '../../components/Text';
+import { TextListCard } from './TextListCard';
 
 const TREND_COLORS = { better: 'good', worse: 'caution' } as const;
 
@@ -58,8 +58,12 @@ export const KeyNumbersCard = memo(function KeyNumbersCard({
         <Card title="Medications">
           {medications.map((medication, index) => (
             <Column key={index} gap="none" accessible>
-              <Text preset="headline">{medication.name}</Text>
-              <Text>{describeMedicationUse(medication)}</Text>
+              <Text preset="headline">
+                {medication.name}
+                {medication.isStopped && ' (stopped)'}
+              </Text>
+              <Text>{medication.course}</Text>
+              <Caption>{describeMedicationUse(medication)}</Caption>
             </Column>
           ))}
         </Card>

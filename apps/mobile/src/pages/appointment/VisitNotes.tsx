@@ -4,6 +4,7 @@ import {
   MAX_QUESTION_LENGTH,
   type VisitDraft,
 } from '@quiltday/core/report/visit';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -14,7 +15,7 @@ import { Fill, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Caption } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { showToast } from '../../components/Toast';
+import { showUndoToast } from '../../components/toasts';
 import { useSaveVisit } from '../../hooks/appointment';
 import { useStableCallback } from '../../hooks/useStableCallback';
 
@@ -26,10 +27,11 @@ interface VisitNotesProps {
 }
 
 export function VisitNotes({ draft, questions, onChange }: VisitNotesProps): ReactNode {
-  const save = useSaveVisit(({ kind }) => {
-    if (kind !== 'saved') return;
+  const navigation = useNavigation();
+  const save = useSaveVisit((result) => {
+    if (result.kind !== 'saved') return;
     onChange({ questions: null, changes: '' });
-    showToast('Visit saved.');
+    navigation.navigate('Visit', { id: result.visit.id });
   });
   const setQuestions = (editedQuestions: string[]): void =>
     onChange({ ...draft, questions: editedQuestions });
@@ -39,8 +41,7 @@ export function VisitNotes({ draft, questions, onChange }: VisitNotesProps): Rea
 
   function removeQuestion(question: string, index: number): void {
     setQuestions(questions.filter((_, otherIndex) => otherIndex !== index));
-    if (question !== '')
-      showToast('Question removed.', { label: 'Undo', onPress: () => appendQuestion(question) });
+    if (question !== '') showUndoToast('Question removed.', () => appendQuestion(question));
   }
 
   return (

@@ -4,7 +4,6 @@ import {
   describeQuestion,
   getPeriodLabel,
   isPeriodLocked,
-  isTemplateLocked,
   QUESTION_TEMPLATES,
   TEMPLATE_OPTIONS,
   type Question,
@@ -34,9 +33,10 @@ export function AskPage({ route }: PageProps<'Ask'>): ReactNode {
   const factors = useAskFactors().data ?? [];
   const { fields } = TEMPLATE_OPTIONS[question.template];
 
-  const templateChoices = QUESTION_TEMPLATES.map((template) =>
-    toLockableChoice(template, TEMPLATE_OPTIONS[template].label, isTemplateLocked(template, tier)),
-  );
+  const templateChoices = QUESTION_TEMPLATES.map((template) => ({
+    value: template,
+    label: TEMPLATE_OPTIONS[template].label,
+  }));
   const periodChoices = ASK_PERIODS.map((period) =>
     toLockableChoice(period, getPeriodLabel(period), isPeriodLocked(period, tier, today)),
   );

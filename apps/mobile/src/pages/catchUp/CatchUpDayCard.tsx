@@ -2,7 +2,8 @@ import type { Day } from '@quiltday/core/calendar/day';
 import type { CatchUpAnswer } from '@quiltday/core/diary/catchUp';
 import { RATING_FIELDS, type RatingField } from '@quiltday/core/diary/ratings';
 import { formatDay } from '@quiltday/core/text/formatDate';
-import { memo, type ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -26,13 +27,16 @@ export const CatchUpDayCard = memo(function CatchUpDayCard({
 }: CatchUpDayCardProps): ReactNode {
   const isTooUnwell = answer?.kind === 'tooUnwell';
   const ratings = answer?.kind === 'rated' ? answer.ratings : null;
-  const visibleFields: readonly RatingField[] = ratings ? RATING_FIELDS : ['pain'];
+  const [wasExpanded, setWasExpanded] = useState(false);
+  const isExpanded = wasExpanded || ratings !== null;
+  const canExpand = !isExpanded && !isTooUnwell;
+  const visibleFields: readonly RatingField[] = isExpanded ? RATING_FIELDS : ['pain'];
   const setRating = useStableCallback((field: RatingField, value: number) =>
     onChange(date, { kind: 'rated', ratings: { [field]: value } }),
   );
 
   return (
-    <Card role="group" aria-label={formatDay(date, 'full')}>
+    <Card endsWithTextButton={canExpand} role="group" aria-label={formatDay(date, 'full')}>
       <Row spread wrap>
         <Heading>{formatDay(date, 'full')}</Heading>
         {ratings ? (
@@ -50,6 +54,15 @@ export const CatchUpDayCard = memo(function CatchUpDayCard({
         visibleFields.map((field) => (
           <SymptomBand key={field} field={field} value={ratings?.[field] ?? null} onSelect={setRating} />
         ))}
+      {canExpand && (
+        <Button
+          variant="text"
+          alignStart
+          label="Fatigue, fog and sleep"
+          trailingIcon={ChevronDown}
+          onPress={() => setWasExpanded(true)}
+        />
+      )}
     </Card>
   );
 });

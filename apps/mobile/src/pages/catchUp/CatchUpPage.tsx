@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/StackScreen';
 import { Caption } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { showToast } from '../../components/toasts';
 import { useToday } from '../../contexts/CurrentDayContext';
 import { useCatchUp, useSaveCatchUp } from '../../hooks/diary';
 import { useHaptics } from '../../hooks/useHaptics';

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/StackScreen';
 import { Caption, Heading, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { dismissToast, showToast } from '../../components/Toast';
+import { clearToasts, showToast } from '../../components/toasts';
 import { useEraseEverything } from '../../hooks/transfer';
 import type { PageProps } from '../../types/routes';
 import { OS_BACKUP_HELP } from './osBackupHelp';
@@ -16,7 +17,7 @@ export function ErasePage({ navigation }: PageProps<'Erase'>): ReactNode {
   const erase = useEraseEverything(() => {
     navigation.reset({ routes: [{ name: 'Tabs' }] });
     // A pending Retry would write erased data back.
-    dismissToast();
+    clearToasts();
     showToast('Everything has been erased.');
   });
   return (
@@ -45,6 +46,9 @@ export function ErasePage({ navigation }: PageProps<'Erase'>): ReactNode {
           value={typedText}
           onChangeText={setTypedText}
         />
+        {erase.hasFailed && (
+          <Notice tone="danger" text="Erasing did not finish, so some of your data may still be here." />
+        )}
       </Card>
       <Card title="Backups">
         <Caption>

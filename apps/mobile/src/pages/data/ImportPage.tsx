@@ -1,3 +1,4 @@
+import type { Refusal } from '@quiltday/core/transfer/refusal';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -6,8 +7,7 @@ import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import { usePickTextFile, useReadImportFile } from '../../hooks/transfer';
-import { ImportPreviewCards } from './ImportPreviewCards';
-import type { Refusal } from '@quiltday/core/transfer/refusal';
+import { ImportPreviewScreen } from './ImportPreviewScreen';
 
 export function ImportPage(): ReactNode {
   const [pickRefusal, setPickRefusal] = useState<Refusal | null>(null);
@@ -19,14 +19,8 @@ export function ImportPage(): ReactNode {
   const reading = readFile.result;
   const outcome = pickRefusal ?? reading?.outcome;
 
-  if (outcome?.kind === 'content') {
-    return (
-      <StackScreen title="Import a diary">
-        <ImportPreviewCards file={outcome} />
-        <Button variant="text" label="Choose another file" onPress={pickFile.run} />
-      </StackScreen>
-    );
-  }
+  if (outcome?.kind === 'content')
+    return <ImportPreviewScreen file={outcome} onChooseAnother={pickFile.run} />;
 
   return (
     <StackScreen title="Import a diary">

@@ -1,3 +1,4 @@
+import type { Refusal } from '@quiltday/core/transfer/refusal';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -6,18 +7,16 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StackScreen } from '../../components/StackScreen';
 import { Caption } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { clearToasts, showToast } from '../../components/toasts';
 import {
   useCanUndoRestore,
   usePickTextFile,
   usePreviewRestore,
   usePreviewUndoRestore,
   useRestoreBackup,
-  useUndoRestore,
   type RestorePreview,
   type RestoreResult,
 } from '../../hooks/transfer';
-import type { Refusal } from '@quiltday/core/transfer/refusal';
 import type { PageProps } from '../../types/routes';
 import { RestorePreviewCard } from './RestorePreviewCard';
 
@@ -35,6 +34,8 @@ export function RestorePage({ navigation }: PageProps<'Restore'>): ReactNode {
   });
 
   function finishRestore({ kind }: RestoreResult): void {
+    // A pending Retry would write an edit of the replaced diary.
+    clearToasts();
     showToast(
       kind === 'restored'
         ? 'Your diary is restored.'
@@ -43,24 +44,29 @@ export function RestorePage({ navigation }: PageProps<'Restore'>): ReactNode {
     if (navigation.isFocused()) navigation.goBack();
   }
   const restore = useRestoreBackup(finishRestore);
-  const undo = useUndoRestore(finishRestore);
 
   if (selection?.outcome.kind === 'preview') {
     const { backup, summary } = selection.outcome;
-    const action = selection.isUndo ? undo : restore;
+    const isDiaryEmpty = summary.counts.every(({ currentCount }) => currentCount === 0);
     const footer = (
       <>
-        {action.isPending && <ProgressBar label="Restoring" value={progress} max={1} />}
+        {restore.isPending && <ProgressBar label="Restoring" value={progress} max={1} />}
         <Button
-          label="Replace my diary with this"
-          isBusy={action.isPending}
-          onPress={() => action.run(backup, setProgress)}
+          label={isDiaryEmpty ? 'Restore my diary' : 'Replace my diary with this'}
+          isBusy={restore.isPending}
+          onPress={() => restore.run(backup, setProgress)}
         />
       </>
     );
     return (
       <StackScreen title="Restore" footer={footer}>
-        <RestorePreviewCard summary={summary} />
+        <RestorePreviewCard summary={summary} isDiaryEmpty={isDiaryEmpty} />
+        {canUndo && !selection.isUndo && (
+          <Notice
+            tone="caution"
+            text="Only the latest restore can be undone. To get back the diary you had before your last one, cancel and undo that first."
+          />
+        )}
         {!selection.isUndo && (
           <Caption>
             You can undo this afterwards, from this screen. Your subscription and app lock are not affected.
@@ -69,7 +75,7 @@ export function RestorePage({ navigation }: PageProps<'Restore'>): ReactNode {
         <Button
           variant="text"
           label="Cancel"
-          disabled={action.isPending}
+          disabled={restore.isPending}
           onPress={() => setSelection(null)}
         />
       </StackScreen>

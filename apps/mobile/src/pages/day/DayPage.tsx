@@ -6,9 +6,11 @@ import { useState, type ReactNode } from 'react';
 import { CheckInCard } from '../../components/checkIn/CheckInCard';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { QueryView } from '../../components/QueryView';
+import { ScheduledDosesCard } from '../../components/ScheduledDosesCard';
 import { StackScreen } from '../../components/StackScreen';
-import { showToast } from '../../components/Toast';
+import { showUndoToast } from '../../components/toasts';
 import { useToday } from '../../contexts/CurrentDayContext';
+import { useDayDoses } from '../../hooks/medications';
 import { useDiaryEditor, type DiaryEditor } from '../../hooks/useDiaryEditor';
 import type { PageProps } from '../../types/routes';
 import { EntryDetailsCard } from './EntryDetailsCard';
@@ -22,7 +24,7 @@ function DayEntries({ editor }: { editor: DiaryEditor }): ReactNode {
 
   function deleteEntry(entry: Entry): void {
     editor.saveEdits(entry.date, listDeletionEdits(entry), (change) =>
-      showToast('Entry deleted.', { label: 'Undo', onPress: () => editor.undoChange(change) }),
+      showUndoToast('Entry deleted.', () => editor.undoChange(change)),
     );
   }
 
@@ -51,9 +53,15 @@ export function DayPage({ route }: PageProps<'Day'>): ReactNode {
   const { date } = route.params;
   const today = useToday();
   const editor = useDiaryEditor(date);
+  const dosesQuery = useDayDoses(date);
   return (
     <StackScreen title={formatDay(date, 'weekday')} subtitle={formatPastDay(date, today)}>
       <QueryView query={editor.query}>{() => <DayEntries editor={editor} />}</QueryView>
+      <QueryView query={dosesQuery} isOptional>
+        {(rows) => (
+          <ScheduledDosesCard title="Doses" rows={rows.filter(({ state }) => state !== 'untracked')} />
+        )}
+      </QueryView>
     </StackScreen>
   );
 }

@@ -7,6 +7,7 @@ import { CheckboxChips, Chip, toggleValue } from '../../components/Chip';
 import { Disclosure } from '../../components/Disclosure';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Caption } from '../../components/Text';
+import { showUndoToast } from '../../components/toasts';
 import { usePreviousRegions } from '../../hooks/diary';
 import { BodyMap } from './BodyMap';
 
@@ -24,6 +25,12 @@ const REGION_CHOICES = REGIONS.map((region) => ({
 export function RegionsCard({ entryKey, regions, onChange }: RegionsCardProps): ReactNode {
   const previousRegions = usePreviousRegions(entryKey).data ?? [];
   const isAllOver = regions.length === REGIONS.length;
+
+  function replaceRegions(newRegions: readonly Region[]): void {
+    onChange(newRegions);
+    if (regions.length > 0 && !isAllOver) showUndoToast('Regions replaced.', () => onChange(regions));
+  }
+
   return (
     <Card endsWithTextButton title="Where does it hurt?">
       <Row wrap>
@@ -31,10 +38,10 @@ export function RegionsCard({ entryKey, regions, onChange }: RegionsCardProps): 
           role="checkbox"
           label="All over"
           isSelected={isAllOver}
-          onPress={() => onChange(isAllOver ? [] : REGIONS)}
+          onPress={() => replaceRegions(isAllOver ? [] : REGIONS)}
         />
         {previousRegions.length > 0 && (
-          <Chip label="Same as last time" onPress={() => onChange(previousRegions)} />
+          <Chip label="Same as last time" onPress={() => replaceRegions(previousRegions)} />
         )}
       </Row>
       <BodyMap regions={regions} onToggle={(region) => onChange(toggleValue(regions, region))} />

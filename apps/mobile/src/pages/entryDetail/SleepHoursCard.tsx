@@ -1,9 +1,9 @@
 import { MAX_SLEEP_HOURS } from '@quiltday/core/diary/ratings';
-import { formatNumber } from '@quiltday/core/text/formatNumber';
+import { formatCount, formatNumber } from '@quiltday/core/text/formatNumber';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -20,8 +20,12 @@ export function SleepHoursCard({
   hours: number | null;
   onChange: (hours: number | null) => void;
 }): ReactNode {
-  const adjustHours = (deltaHours: number): void =>
-    onChange(hours === null ? INITIAL_HOURS : Math.min(MAX_SLEEP_HOURS, Math.max(0, hours + deltaHours)));
+  function adjustHours(deltaHours: number): void {
+    const adjustedHours =
+      hours === null ? INITIAL_HOURS : Math.min(MAX_SLEEP_HOURS, Math.max(0, hours + deltaHours));
+    onChange(adjustedHours);
+    AccessibilityInfo.announceForAccessibility(formatCount(adjustedHours, 'hour'));
+  }
 
   return (
     <Card style={hours !== null && styles.cardWithClear}>
@@ -35,7 +39,6 @@ export function SleepHoursCard({
             onPress={() => adjustHours(-STEP_HOURS)}
           />
           <Text
-            aria-live="polite"
             preset={hours === null ? 'caption' : 'strong'}
             color={hours === null ? 'muted' : 'ink'}
             align="center"

@@ -28,7 +28,9 @@ export function ExperimentCard({ result }: { result: ExperimentResult }): ReactN
           max={EXPERIMENT_DAY_COUNT}
         />
       )}
-      {isRunning && <Text>Keep logging as usual. If it slips in, tag that day and carry on.</Text>}
+      {isRunning && (
+        <Text>Keep logging as usual. If a day includes “{result.tag}”, tag it and carry on.</Text>
+      )}
       {verdict && <Heading level={3}>{verdict.label}</Heading>}
       {verdict && <Text>{verdict.explanation}</Text>}
       <ComparisonBar {...baseline} scaleMax={MAX_RATING} />

@@ -1,8 +1,8 @@
 import { formatCount, formatNumber } from '@quiltday/core/text/formatNumber';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { LinkRow } from '../../components/ListRow';
@@ -34,11 +34,13 @@ export function GoalsPage(): ReactNode {
                     </Text>
                     <Caption>Your best is {formatCount(bestStreak, 'day')}</Caption>
                   </Column>
-                  <Button
-                    variant="text"
+                  <ConfirmButton
+                    question="Remove this goal?"
+                    consequence="Your streak comes back if you add the goal again."
+                    confirmLabel="Remove"
                     label="Remove"
                     accessibleName={`Remove goal: ${title}`}
-                    onPress={() => deleteGoal.run(id)}
+                    onConfirm={() => deleteGoal.run(id)}
                   />
                 </Row>
               </Card>

@@ -21,6 +21,7 @@ import { useToday } from '../../contexts/CurrentDayContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTier } from '../../contexts/SubscriptionContext';
 import { useDaySummaries } from '../../hooks/diary';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PageProps } from '../../types/routes';
 import { MonthQuilt } from './MonthQuilt';
 import { MonthSwipeArea } from './MonthSwipeArea';
@@ -35,6 +36,8 @@ export function HistoryPage({ navigation }: PageProps<'History'>): ReactNode {
   const [isPickingDate, setIsPickingDate] = useState(false);
   const range = getMonthRange(month);
   const query = useDaySummaries(range);
+  const monthTitle = formatDay(range.start, 'monthYear');
+  useAnnouncement(monthTitle);
 
   function moveMonth(monthCount: number): void {
     const targetMonth = addMonths(month, monthCount);
@@ -56,8 +59,8 @@ export function HistoryPage({ navigation }: PageProps<'History'>): ReactNode {
             icon={ChevronLeft}
             onPress={() => moveMonth(-1)}
           />
-          <Heading preset="headline" align="center" maxScale={1.3} aria-live="polite">
-            {formatDay(range.start, 'monthYear')}
+          <Heading preset="headline" align="center" maxScale={1.3}>
+            {monthTitle}
           </Heading>
           <IconButton
             variant="plain"

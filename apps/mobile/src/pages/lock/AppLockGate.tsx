@@ -31,5 +31,6 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { display: 'none' },
+  // `display: 'none'` would unmount the native navigator and pop its screens.
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -59,7 +59,7 @@ export function MeasurementTypePage({ navigation, route }: PageProps<'Measuremen
           <Button variant="soft" label="Look further back" onPress={extendRange} />
         ))}
       <ConfirmButton
-        label="Delete this measurement"
+        label={`Delete ${type.name} and all its values`}
         question={`Delete ${type.name}?`}
         consequence="All of its values will be removed for good."
         onConfirm={() => deleteType.run(type.id)}

@@ -1,6 +1,8 @@
 import { describeAdherence } from '@quiltday/core/medications/describeMedication';
 import { dropMissing } from '@quiltday/core/statistics/descriptive';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { ActionRow } from '../../components/ListRow';
 import { PagedListCard } from '../../components/PagedListCard';
@@ -10,6 +12,7 @@ export function CoursesCard({
   courses,
   periodText,
 }: Pick<MedicationDetail, 'courses'> & { periodText: string }): ReactNode {
+  const navigation = useNavigation();
   const cancel = useCancelCourse();
   return (
     <PagedListCard
@@ -25,6 +28,14 @@ export function CoursesCard({
             stopReason ? `Stopped: ${stopReason}` : null,
           ]).join('\n')}
         >
+          {canCancel && (
+            <Button
+              variant="text"
+              label="Edit"
+              accessibleName={`Edit the change: ${datesText}`}
+              onPress={() => navigation.navigate('EditMedication', { id: medicationId, courseId: id })}
+            />
+          )}
           {canCancel && (
             <ConfirmButton
               label="Remove"

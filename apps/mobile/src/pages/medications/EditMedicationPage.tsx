@@ -7,7 +7,7 @@ import type { PageProps } from '../../types/routes';
 import { MedicationForm } from './MedicationForm';
 
 export function EditMedicationPage({ navigation, route }: PageProps<'EditMedication'>): ReactNode {
-  const { id } = route.params;
+  const { id, courseId } = route.params;
   const today = useToday();
   const query = useMedicationDetail(id, { start: today, end: today });
   const update = useUpdateMedication(({ kind }) => kind === 'saved' && leaveWithoutPrompt(navigation));
@@ -23,6 +23,7 @@ export function EditMedicationPage({ navigation, route }: PageProps<'EditMedicat
   return (
     <MedicationForm
       medication={query.data.medication}
+      plannedCourse={query.data.medication.courses.find((course) => course.id === courseId)}
       isSaving={update.isPending}
       saveError={update.result?.kind === 'startDatePassed' ? update.result.message : undefined}
       onSubmit={(input) => update.run(id, input)}

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays } from '@quiltday/core/calendar/day';
 import { toWallClock } from '@quiltday/core/calendar/wallClock';
-import type { MedicationWithCourses } from '@quiltday/core/medications/medication';
+import type { Course, MedicationWithCourses } from '@quiltday/core/medications/medication';
 import {
   createMedicationFormSchema,
   getMedicationFormValues,
   type MedicationInput,
 } from '@quiltday/core/medications/medicationForm';
+import { formatDay } from '@quiltday/core/text/formatDate';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -16,6 +17,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { SwitchRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/StackScreen';
+import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { ScheduleFields, type MedicationFieldsProps } from './ScheduleFields';
@@ -23,6 +25,8 @@ import { ScheduleFields, type MedicationFieldsProps } from './ScheduleFields';
 interface MedicationFormProps {
   /** Null when adding. */
   medication: MedicationWithCourses | null;
+  /** The planned course to edit, in place of the current one. Its start date is fixed. */
+  plannedCourse?: Course;
   isSaving: boolean;
   saveError?: string;
   onSubmit: (input: MedicationInput) => void;
@@ -47,7 +51,7 @@ function EndDateField({ control }: MedicationFieldsProps): ReactNode {
         <DateTimeField
           mode="date"
           label="Last day"
-          hint="The medication stops after this day."
+          hint="No doses are due after this day, unless a later change is planned."
           value={value}
           minDate={startDate}
           error={fieldState.error?.message}
@@ -60,16 +64,21 @@ function EndDateField({ control }: MedicationFieldsProps): ReactNode {
 
 export function MedicationForm({
   medication,
+  plannedCourse,
   isSaving,
   saveError,
   onSubmit,
 }: MedicationFormProps): ReactNode {
   const currentDate = toWallClock(useRuntime().clock.getTime()).date;
+  const editedMedication =
+    medication && plannedCourse ? { ...medication, courses: [plannedCourse] } : medication;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createMedicationFormSchema(medication ? currentDate : null)),
-    defaultValues: getMedicationFormValues(medication, currentDate),
+    defaultValues: getMedicationFormValues(editedMedication, currentDate),
   });
   const submitForm = handleSubmit((input) => onSubmit(input));
+  const startDate = useWatch({ control, name: 'startDate' });
+  const laterCourse = medication?.courses.slice(1).find((course) => course.startDate > startDate);
   const footerError =
     Object.keys(formState.errors).length > 0 ? 'Not saved yet. See the message above.' : saveError;
 
@@ -97,7 +106,8 @@ export function MedicationForm({
       </Card>
       <ScheduleFields control={control} />
       <Card>
-        {medication ? (
+        {plannedCourse && <Text>This applies from {formatDay(startDate, 'dayMonth')}.</Text>}
+        {medication && !plannedCourse && (
           <FormDateTimeField
             control={control}
             name="startDate"
@@ -106,10 +116,17 @@ export function MedicationForm({
             hint="Earlier days stay as they were. For a taper, save one change for each step."
             minDate={currentDate}
           />
-        ) : (
+        )}
+        {!medication && (
           <FormDateTimeField control={control} name="startDate" mode="date" label="First day" />
         )}
         <EndDateField control={control} />
+        {laterCourse && (
+          <Notice
+            tone="caution"
+            text={`The change planned from ${formatDay(laterCourse.startDate, 'dayMonth')} still applies, with its own dose and times. You can edit or remove it on the medication’s page.`}
+          />
+        )}
       </Card>
     </StackScreen>
   );

@@ -19,19 +19,19 @@ import { HistoryLock } from '../../components/PlusLock';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StackScreen } from '../../components/StackScreen';
 import { Caption, Heading, Text } from '../../components/Text';
-import { useDeleteMedication, useMedicationDetail, useRestartMedication } from '../../hooks/medications';
+import { useDeleteMedication, useMedicationDetail } from '../../hooks/medications';
 import { useGrowingRange } from '../../hooks/useGrowingRange';
 import type { PageProps } from '../../types/routes';
 import { CoursesCard } from './CoursesCard';
+import { RestartSheet } from './RestartSheet';
 import { StopSheet } from './StopSheet';
 
-type OpenSheet = { kind: 'stop' | 'addDose' } | { kind: 'correctDose'; row: DoseRow };
+type OpenSheet = { kind: 'stop' | 'restart' | 'addDose' } | { kind: 'correctDose'; row: DoseRow };
 
 export function MedicationPage({ navigation, route }: PageProps<'Medication'>): ReactNode {
   const { id } = route.params;
   const { range, isAtLimit, extendRange } = useGrowingRange(FREE_DAY_COUNT);
   const query = useMedicationDetail(id, range);
-  const restart = useRestartMedication();
   const remove = useDeleteMedication(() => navigation.goBack());
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -56,7 +56,7 @@ export function MedicationPage({ navigation, route }: PageProps<'Medication'>): 
         </Column>
         <Row wrap>
           {status === 'stopped' ? (
-            <Button label="Restart" onPress={() => restart.run(id)} />
+            <Button label="Restart" onPress={() => setSheet({ kind: 'restart' })} />
           ) : (
             <>
               <Button
@@ -111,7 +111,14 @@ export function MedicationPage({ navigation, route }: PageProps<'Medication'>): 
         consequence="Its whole history will be removed for good. To keep the history, use Stop instead."
         onConfirm={() => remove.run(id)}
       />
-      {sheet?.kind === 'stop' && <StopSheet medication={medication} onClose={closeSheet} />}
+      {sheet?.kind === 'stop' && (
+        <StopSheet
+          medication={medication}
+          hasPlannedChanges={courses.some(({ canCancel }) => canCancel)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'restart' && <RestartSheet medication={medication} onClose={closeSheet} />}
       {sheet?.kind === 'addDose' && <AddDoseSheet medication={medication} onClose={closeSheet} />}
       {sheet?.kind === 'correctDose' && <CorrectDoseSheet row={sheet.row} onClose={closeSheet} />}
     </StackScreen>

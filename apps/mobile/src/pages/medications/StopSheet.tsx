@@ -9,9 +9,11 @@ import { useStopMedication } from '../../hooks/medications';
 
 export function StopSheet({
   medication,
+  hasPlannedChanges,
   onClose,
 }: {
   medication: Medication;
+  hasPlannedChanges: boolean;
   onClose: () => void;
 }): ReactNode {
   const [reason, setReason] = useState('');
@@ -24,6 +26,7 @@ export function StopSheet({
       onClose={onClose}
     >
       <Text>Its reminders end now. Its history is kept, and you can restart it at any time.</Text>
+      {hasPlannedChanges && <Notice tone="caution" text="Its planned dose changes will be removed." />}
       <Notice text="Some medicines need to be reduced slowly. Check with your prescriber before you stop one." />
       <TextField
         label="Reason (optional)"

@@ -1,10 +1,10 @@
+import { formatDay } from '@quiltday/core/text/formatDate';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../components/Card';
 import { LinkRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useFirstDiaryDate } from '../../hooks/diary';
-import { formatDay } from '@quiltday/core/text/formatDate';
 
 export function ExistingDiaryStep(): ReactNode {
   const navigation = useNavigation();

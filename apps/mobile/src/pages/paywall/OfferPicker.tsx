@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { OptionButton } from '../../components/OptionButton';
 import { QueryView } from '../../components/QueryView';
 import { Caption } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { showToast } from '../../components/toasts';
 import { useOffers, usePurchasePlan, useRestorePurchases } from '../../hooks/subscription';
 
 interface OfferListProps {

@@ -1,7 +1,4 @@
-import {
-  describeSubscription,
-  PAID_FEATURE_DESCRIPTIONS,
-} from '@quiltday/core/subscription/describeSubscription';
+import { PAID_FEATURE_DESCRIPTIONS } from '@quiltday/core/subscription/describeSubscription';
 import { PAID_FEATURES } from '@quiltday/core/subscription/gate';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -15,10 +12,9 @@ import { Notice } from '../../components/Notice';
 import { QuiltMark } from '../../components/QuiltMark';
 import { StackScreen } from '../../components/StackScreen';
 import { Caption, Heading, Text } from '../../components/Text';
-import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useTier } from '../../contexts/SubscriptionContext';
-import { useOpenSubscriptionManagement } from '../../hooks/subscription';
+import { useOpenSubscriptionManagement, useSubscriptionText } from '../../hooks/subscription';
 import type { PageProps } from '../../types/routes';
 import { OfferPicker } from './OfferPicker';
 
@@ -28,7 +24,7 @@ const STORE_TERMS_URL = Platform.select({
 });
 
 export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactNode {
-  const { clock } = useRuntime();
+  const subscriptionText = useSubscriptionText();
   const { subscription } = useSettings();
   const hasPlus = useTier() === 'plus';
   const manage = useOpenSubscriptionManagement();
@@ -39,9 +35,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactNode {
         <Fill minWidth={160}>
           <Heading preset="headline">{hasPlus ? 'You have Plus' : 'Plan your days, and be heard'}</Heading>
           <Caption>
-            {subscription
-              ? describeSubscription(subscription, clock.getTime()).detail
-              : 'Logging, reminders, backup and export are always free.'}
+            {subscription ? subscriptionText : 'Logging, reminders, backup and export are always free.'}
           </Caption>
         </Fill>
       </Row>

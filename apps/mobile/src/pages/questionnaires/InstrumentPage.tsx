@@ -61,7 +61,7 @@ export function InstrumentPage({ navigation, route }: PageProps<'Instrument'>): 
                   />
                 )}
               />
-              {hasOlderResults && <HistoryLock itemsName="results" />}
+              {hasOlderResults && latest.previous && <HistoryLock itemsName="results" />}
             </>
           );
         }}

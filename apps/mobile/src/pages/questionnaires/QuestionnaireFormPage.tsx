@@ -11,6 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { StackScreen } from '../../components/StackScreen';
 import { Caption, Heading, Text } from '../../components/Text';
 import { useDraftAnswers, useSaveDraftAnswers, useSubmitQuestionnaire } from '../../hooks/questionnaires';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
 import { SPACING } from '../../theme/metrics';
 import type { PageProps } from '../../types/routes';
@@ -36,6 +37,7 @@ function QuestionnaireForm({
 
   const item = items[itemIndex];
   if (!item) throw new RangeError(`itemIndex ${itemIndex} is out of range for ${type}`);
+  useAnnouncement(`${item.prompt} ${item.text}`);
   const answer = answers[item.key];
   const isLastItem = itemIndex === items.length - 1;
   const hasNoAreas = item.kind === 'areas' && (!Array.isArray(answer) || answer.length === 0);
@@ -77,7 +79,7 @@ function QuestionnaireForm({
       footer={footer}
     >
       <ProgressBar label="Questions" value={itemIndex + 1} max={items.length} />
-      <Column gap="xs" aria-live="polite" style={{ paddingVertical: SPACING.sm }}>
+      <Column gap="xs" style={{ paddingVertical: SPACING.sm }}>
         <Text color="muted">{item.prompt}</Text>
         <Heading preset="headline">{item.text}</Heading>
         {item.hint !== undefined && <Caption>{item.hint}</Caption>}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { SwitchRow } from '../../components/ListRow';
-import { showToast } from '../../components/Toast';
+import { showToast } from '../../components/toasts';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useDisableAppLock, useEnableAppLock } from '../../hooks/appLock';
 import type { AuthenticationResult } from '../../types/deviceLock';

@@ -1,5 +1,4 @@
 import { describeLocation } from '@quiltday/core/pressure/savedLocation';
-import { describeSubscription } from '@quiltday/core/subscription/describeSubscription';
 import Constants from 'expo-constants';
 import Bell from 'lucide-react-native/icons/bell';
 import Database from 'lucide-react-native/icons/database';
@@ -18,8 +17,8 @@ import { LogTimeFields } from '../../components/settings/LogTimeFields';
 import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { StackScreen } from '../../components/StackScreen';
 import { Caption } from '../../components/Text';
-import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSettings } from '../../contexts/SettingsContext';
+import { useSubscriptionText } from '../../hooks/subscription';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { SPACING } from '../../theme/metrics';
 import type { PageProps } from '../../types/routes';
@@ -28,8 +27,8 @@ import { AppLockSwitch } from './AppLockSwitch';
 const THEME_CHOICES = toTextChoices(['system', 'light', 'dark'] as const);
 
 export function SettingsPage({ navigation }: PageProps<'Settings'>): ReactNode {
-  const { clock } = useRuntime();
-  const { theme, lastLocation, subscription } = useSettings();
+  const subscriptionText = useSubscriptionText();
+  const { theme, lastLocation } = useSettings();
   const updateSettings = useUpdateSettings();
   return (
     <StackScreen title="Settings">
@@ -37,7 +36,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>): ReactNode {
         <LinkRow
           icon={Sparkles}
           title="Quiltday Plus"
-          detail={describeSubscription(subscription, clock.getTime()).detail}
+          detail={subscriptionText}
           onPress={() => navigation.navigate('Paywall')}
         />
         <LinkRow icon={Bell} title="Reminders" onPress={() => navigation.navigate('Reminders')} />

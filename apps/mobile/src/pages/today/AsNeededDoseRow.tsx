@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { ActionRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { showToast } from '../../components/Toast';
+import { showUndoToast } from '../../components/toasts';
 import { useLogAsNeededDose, useUndoDoseChange, type AsNeededRow } from '../../hooks/medications';
 import { useHaptics } from '../../hooks/useHaptics';
 import { SPACING } from '../../theme/metrics';
@@ -16,7 +16,7 @@ export function AsNeededDoseRow({ row }: { row: AsNeededRow }): ReactNode {
   const [isCoolingDown, setIsCoolingDown] = useState(false);
   const undo = useUndoDoseChange();
   const logDose = useLogAsNeededDose((change) =>
-    showToast(`${row.medicationName} logged.`, { label: 'Undo', onPress: () => undo.run(change) }),
+    showUndoToast(`${row.medicationName} logged.`, () => undo.run(change)),
   );
 
   useEffect(() => {

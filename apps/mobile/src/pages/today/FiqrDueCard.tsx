@@ -17,7 +17,7 @@ export function FiqrDueCard(): ReactNode {
       <LinkRow
         icon={ClipboardList}
         title="Monthly impact check"
-        detail="The FIQR is due, whenever you have the energy"
+        detail="Due, whenever you have the energy for a few questions"
         onPress={() => navigation.navigate('QuestionnaireForm', { type: 'FIQR' })}
       />
     </ListCard>

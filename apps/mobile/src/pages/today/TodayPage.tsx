@@ -8,6 +8,7 @@ import { useToday } from '../../contexts/CurrentDayContext';
 import { CatchUpCard } from './CatchUpCard';
 import { CheckIn } from './CheckIn';
 import { DosesCard } from './DosesCard';
+import { ExperimentRow } from './ExperimentRow';
 import { FiqrDueCard } from './FiqrDueCard';
 import { InsightCards } from './InsightCards';
 import { PressureStrip } from './PressureStrip';
@@ -29,6 +30,7 @@ export function TodayPage(): ReactNode {
       {/* These appear a moment after a tap, so they sit below the dose buttons and never move them. */}
       <InsightCards />
       <PressureStrip />
+      <ExperimentRow />
       <FiqrDueCard />
     </TabScreen>
   );

@@ -10,7 +10,7 @@ import { ValueRow } from '../../components/ValueRow';
 import { useSignalPanel } from '../../hooks/signals';
 
 function SignalRowView({ row }: { row: SignalRow }): ReactNode {
-  const isFlagged = row.status === 'low' || row.status === 'high';
+  const isFlagged = row.status === (row.field === 'hrvMs' ? 'low' : 'high');
   return (
     <Column gap="none" accessible>
       <ValueRow label={row.label} value={row.valueText ?? ''} />

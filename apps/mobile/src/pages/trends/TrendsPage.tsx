@@ -1,10 +1,10 @@
 import type { RatingField } from '@quiltday/core/diary/ratings';
 import { isTrendPeriodLocked, TREND_PERIODS, type TrendPeriod } from '@quiltday/core/trends/trendRange';
 import { useNavigation } from '@react-navigation/native';
-import { toLockableChoice } from '../../components/Chip';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { toLockableChoice } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { SegmentedControl } from '../../components/SegmentedControl';

@@ -1,7 +1,7 @@
 import { getRangeEndingOn, type Day, type DayRange } from '../../calendar/day';
 import { getMonthRange, toMonth } from '../../calendar/month';
 import { RATING_LABELS, type RatingField } from '../../diary/ratings';
-import { canUseFeature, isDayLocked, type Tier } from '../../subscription/gate';
+import { isDayLocked, type Tier } from '../../subscription/gate';
 import { getFactorName } from '../patterns/describeFactor';
 import type { Factor } from '../patterns/factors';
 
@@ -89,13 +89,9 @@ export function isPeriodLocked(period: AskPeriod, tier: Tier, today: Day): boole
   return isDayLocked(tier, getPeriodRange(resolvePeriod(period, tier, today), today).start, today);
 }
 
-export function isTemplateLocked(template: QuestionTemplate, tier: Tier): boolean {
-  return template === 'monthComparison' && !canUseFeature(tier, 'fullHistory');
-}
-
 export function isQuestionLocked({ template, period }: Question, tier: Tier, today: Day): boolean {
   const hasPeriod = TEMPLATE_OPTIONS[template].fields.includes('period');
-  return isTemplateLocked(template, tier) || (hasPeriod && isPeriodLocked(period, tier, today));
+  return hasPeriod && isPeriodLocked(period, tier, today);
 }
 
 export function describeQuestion({ template, symptom, period, factor }: Question): string {

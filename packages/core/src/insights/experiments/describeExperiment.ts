@@ -75,7 +75,7 @@ export function describeExperiment(result: ExperimentResult, today: Day): Experi
     progress: describeProgress(result, today),
     baseline: describePeriod('Before', result.baselineMean, result.nBaseline),
     test: describePeriod('During', result.testMean, result.nTest),
-    taggedDays: taggedDates.length === 0 ? null : `It slipped in on ${formatList(taggedDates)}.`,
+    taggedDays: taggedDates.length === 0 ? null : `The tag slipped in on ${formatList(taggedDates)}.`,
     verdict: verdict === null ? null : VERDICT_DESCRIPTIONS[verdict],
   };
 }

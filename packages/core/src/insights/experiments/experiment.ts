@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getRangeBefore, getRangeStartingOn, type Day, type DayRange } from '../../calendar/day';
 import { RATING_FIELDS, type RatingField } from '../../diary/ratings';
-import { createTagSchema, normalizeTag, PERIOD_TAG } from '../../diary/tags';
+import { createTagSchema, isPeriodRelatedTag, normalizeTag } from '../../diary/tags';
 import { getFactorTag, isTagFactor } from '../patterns/factors';
 import { isWorsening, type Comparison } from '../patterns/pattern';
 
@@ -55,7 +55,7 @@ export function canTestTag(tag: string, medicationNames: readonly string[]): boo
   const isMedication = splitWords(tag).some(
     (word) => keywords.includes(word) || MEDICATION_WORD_PATTERN.test(word),
   );
-  return tag !== PERIOD_TAG && !isMedication;
+  return !isPeriodRelatedTag(tag) && !isMedication;
 }
 
 export const experimentPlanSchema = z.object({

@@ -57,6 +57,14 @@ function describeChance(score: number): string {
   return tenths === 10 ? 'more than 9 in 10' : `about ${tenths} in 10`;
 }
 
+/** The lowest score that reads as "5 in 10". */
+const EVEN_CHANCE_SCORE = 0.45;
+
+function getForecastTitle({ isWarning, score }: ReadyForecast): string {
+  if (isWarning) return 'Keep tomorrow light';
+  return score >= EVEN_CHANCE_SCORE ? 'Tomorrow could go either way' : 'No warning for tomorrow';
+}
+
 export function describeForecast(forecast: Forecast): ForecastDescription {
   switch (forecast.kind) {
     case 'learning':
@@ -75,7 +83,7 @@ export function describeForecast(forecast: Forecast): ForecastDescription {
       };
     case 'ready':
       return {
-        title: forecast.isWarning ? 'Keep tomorrow light' : 'No warning for tomorrow',
+        title: getForecastTitle(forecast),
         body: `The chance of a rough day is ${describeChance(forecast.score)}. Rough means pain at least ${formatCount(ROUGH_DAY_MARGIN, 'point')} above your usual ${formatNumber(forecast.evening.medianPain)}.`,
         reasons: dropMissing(forecast.reasons.map((kind) => describeReason(kind, forecast.evening))),
         record: describeRecord(forecast),

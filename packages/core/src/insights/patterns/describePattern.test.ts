@@ -37,7 +37,7 @@ describe('describePattern', () => {
 
   it('gives both means and both counts', () => {
     expect(describePattern(PATTERN)).toMatchObject({
-      summary: '5.7 on 31 days, against 4.6 on 74.',
+      summary: 'Averaged 5.7 on 31 days, against 4.6 on 74 others.',
       groupWith: { label: 'After those days (31)', meanText: '5.7' },
       groupWithout: { label: 'After other days (74)', meanText: '4.6' },
     });

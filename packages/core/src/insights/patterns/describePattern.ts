@@ -18,7 +18,7 @@ export interface PatternDescription {
   heading: string;
   /** "Pain +24% after days with over 8,000 steps" */
   title: string;
-  /** Both means and both counts: "5.8 regions on 26 days, against 3.7 on 79." */
+  /** Both means and both counts: "Averaged 5.8 regions on 26 days, against 3.7 on 79 others." */
   summary: string;
   groupWith: PatternGroup;
   groupWithout: PatternGroup;
@@ -48,7 +48,7 @@ export function describePattern(pattern: Comparison): PatternDescription {
   return {
     heading: `${getFactorLabel(factor)} · ${lagDays === 0 ? 'same day' : 'next day'}`,
     title: `${describeChange(pattern)} ${describeCondition(pattern)}`,
-    summary: `${formatMean(meanWith)}${unit} on ${formatCount(nWith, 'day')}, against ${formatMean(meanWithout)} on ${formatNumber(nWithout)}.`,
+    summary: `Averaged ${formatMean(meanWith)}${unit} on ${formatCount(nWith, 'day')}, against ${formatMean(meanWithout)} on ${formatNumber(nWithout)} others.`,
     groupWith: describeGroup('those days', meanWith, nWith),
     groupWithout: describeGroup('other days', meanWithout, nWithout),
     scaleMax: metric === 'regionCount' ? REGIONS.length : MAX_RATING,

@@ -28,7 +28,7 @@ export function describePatternProgress(loggedDayCount: number): { title: string
   const remainingDayCount = MIN_LOGGED_DAY_COUNT - loggedDayCount;
   return {
     title: `Needs ${formatCount(MIN_LOGGED_DAY_COUNT, 'day')}`,
-    body: `You have logged ${formatNumber(loggedDayCount)} of ${MIN_LOGGED_DAY_COUNT}, with ${formatNumber(remainingDayCount)} to go. They do not have to be in a row.`,
+    body: `You have logged ${formatNumber(loggedDayCount)} of ${MIN_LOGGED_DAY_COUNT}, with ${formatNumber(remainingDayCount)} to go. Any days in the last year count, in a row or not.`,
   };
 }
 

@@ -1,6 +1,6 @@
 import { isInRange } from '../../calendar/day';
-import { PERIOD_TAG } from '../../diary/tags';
-import { toTagFactor } from '../../insights/patterns/factors';
+import { isPeriodRelatedTag } from '../../diary/tags';
+import { getFactorTag, isTagFactor } from '../../insights/patterns/factors';
 import type { MedicationSummary } from '../../medications/medicationSummary';
 import type { PeriodRecords } from '../periodRecords';
 import { TOP_PATTERN_COUNT } from '../periodSummary';
@@ -29,7 +29,7 @@ export function buildBriefRecords(sources: ReportSources): PeriodRecords {
       })),
     flares: sources.flares,
     patterns: sources.patterns
-      .filter((pattern) => pattern.factor !== toTagFactor(PERIOD_TAG))
+      .filter(({ factor }) => !(isTagFactor(factor) && isPeriodRelatedTag(getFactorTag(factor))))
       .slice(0, TOP_PATTERN_COUNT),
     medications: sources.medications.map(removeStopReasons),
   });

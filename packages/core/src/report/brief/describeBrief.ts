@@ -57,7 +57,7 @@ export function describeDisclosure({
   return {
     sentItems,
     notSent:
-      'Your name, notes, questions and daily tags stay on this phone, as do the period tag and its patterns.',
+      'Your name, notes and questions stay on this phone, as do the period tag and its patterns. Another tag is sent only if a pattern above names it.',
     recipients:
       'This goes to Quiltday’s server with your store receipt, and is not stored there. The server sends a summary, without the receipt, to Anthropic, whose AI writes the brief. Anthropic may keep that summary for up to 30 days.',
   };
