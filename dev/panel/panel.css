@@ -72,6 +72,11 @@
   cursor: progress;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .picker-input {
   padding: 12px;
   border: 1px solid;

@@ -1,5 +1,6 @@
 import { describeRating, RATING_LABELS, type RatingField } from '@quiltday/core/diary/ratings';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import { Column, Row } from './Layout';
 import { RatingScale } from './RatingScale';
@@ -19,11 +20,11 @@ export const SymptomBand = memo(function SymptomBand({
   isFilled = false,
   onSelect,
 }: SymptomBandProps): ReactNode {
-  const { hasLargeButtons } = useTheme();
+  const { hasLargeButtons, hasLargeText } = useTheme();
   const isSleep = field === 'sleepQuality';
   return (
     <Column gap="xs">
-      <Row spread wrap gap="none">
+      <Row spread wrap gap="none" style={hasLargeText && styles.stackedHeader}>
         <Text preset="strong">{RATING_LABELS[field]}</Text>
         {value === null ? (
           <Caption>{isSleep ? '0 awful · 10 refreshing' : '0 none · 10 worst'}</Caption>
@@ -42,4 +43,9 @@ export const SymptomBand = memo(function SymptomBand({
       />
     </Column>
   );
+});
+
+// Large text always takes two lines. Wrapping only when needed would move the cells after a tap.
+const styles = StyleSheet.create({
+  stackedHeader: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
 });

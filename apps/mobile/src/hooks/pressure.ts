@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from '@quiltday/core/calendar/wallClock';
+import type { PressureOutlook } from '@quiltday/core/pressure/outlook';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { loadPressureOutlook } from '../actions/pressure/loadPressureOutlook';
@@ -14,15 +15,18 @@ export const usePressureOutlook = createQueryHook('pressureOutlook', ({ store, s
   store.read((db) => loadPressureOutlook(db, settings.get().lastLocation, clock.getTime())),
 );
 
-/** Fetches the forecast into the database for each new location, each hour and each foreground. */
-export function usePressureRefresh(): UseQueryResult<Awaited<ReturnType<typeof refreshPressure>>> {
+/** Fetches the forecast each hour and foreground, and when the location or `outlookKind` changes. */
+export function usePressureRefresh(
+  outlookKind: PressureOutlook['kind'] | undefined,
+): UseQueryResult<Awaited<ReturnType<typeof refreshPressure>>> {
   const runtime = useRuntime();
   const { lastLocation } = useSettings();
   const hourIndex = useSyncExternalStore(runtime.clock.subscribe, () =>
     Math.floor(runtime.clock.getTime() / MS_PER_HOUR),
   );
   const query = useQuery({
-    queryKey: ['remote', 'pressure', lastLocation, hourIndex],
+    queryKey: ['remote', 'pressure', lastLocation, hourIndex, outlookKind],
+    enabled: outlookKind !== undefined,
     queryFn: () => refreshPressure(runtime),
   });
   useAppStateChange((state) => {

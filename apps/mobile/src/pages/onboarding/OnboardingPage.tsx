@@ -74,6 +74,6 @@ export function OnboardingPage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  welcome: { paddingTop: 56, paddingBottom: SPACING.sm },
+  welcome: { paddingTop: 40, paddingBottom: SPACING.sm },
   header: { padding: SPACING.lg },
 });

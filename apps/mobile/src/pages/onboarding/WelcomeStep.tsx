@@ -10,17 +10,17 @@ import { Text } from '../../components/Text';
 export function WelcomeStep(): ReactNode {
   return (
     <Column gap="lg">
-      <Column gap="md">
-        <IconText icon={Hand} text="Log a day in four taps, or a bad day in one." />
-        <IconText icon={Sparkles} text="Learn what goes with your flares, once the evidence is clear." />
-        <IconText icon={ShieldCheck} text="Your diary is kept on this phone. There is no account." />
-      </Column>
       <Card title="Not a medical device">
         <Text>
           Quiltday is a wellness diary. It cannot diagnose or treat any condition, and it does not replace
           your doctor. Talk to a clinician before you change a treatment.
         </Text>
       </Card>
+      <Column gap="md">
+        <IconText icon={Hand} text="Log a day in four taps, or a bad day in one." />
+        <IconText icon={Sparkles} text="Learn what goes with your flares, once the evidence is clear." />
+        <IconText icon={ShieldCheck} text="Your diary is kept on this phone. There is no account." />
+      </Column>
     </Column>
   );
 }

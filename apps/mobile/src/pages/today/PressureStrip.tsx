@@ -64,7 +64,7 @@ function OutlookCard({ outlook }: { outlook: ReadyOutlook }): ReactNode {
 
 export function PressureStrip(): ReactNode {
   const outlook = usePressureOutlook().data;
-  const refresh = usePressureRefresh();
+  const refresh = usePressureRefresh(outlook?.kind);
   if (!outlook || outlook.kind === 'noLocation') return null;
   if (outlook.kind === 'ready') return <OutlookCard outlook={outlook} />;
   return (
