@@ -138,7 +138,7 @@ export const TAB_ROUTES: ScreenRoute[] = [
         readyText: 'adds a patch',
         children: [
           { name: 'Day', opener: /^Tuesday,? 5 January/, readyText: 'Sleep quality' },
-          { name: 'Catch-up', opener: /^Catch up/, readyText: 'fill in' },
+          { name: 'Catch-up', opener: /^Catch up/, readyText: 'what you remember' },
         ],
       },
     ],

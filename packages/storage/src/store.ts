@@ -21,6 +21,9 @@ export interface Store {
   subscribe: (listener: () => void) => () => void;
 }
 
+/** Holds a ten-year diary. With the default 2 MB, a restore writes the same pages out many times. */
+const MAX_PAGE_CACHE_KIB = 32_768;
+
 class StorageError extends Error {
   override name = 'StorageError';
 }
@@ -42,6 +45,8 @@ export async function openStore(
   await applyMigrations(executeSql, migrations);
   await executeSql('PRAGMA foreign_keys = ON', []);
   await executeSql('PRAGMA secure_delete = ON', []);
+  await executeSql(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`, []);
+  await executeSql('PRAGMA temp_store = MEMORY', []);
 
   const db = drizzle(async (sql, params: SqlValue[], method) => {
     const rows = await executeSql(sql, params);
