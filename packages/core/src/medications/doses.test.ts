@@ -4,8 +4,8 @@ import { clockChangeDateArbitrary, timesArbitrary } from '../../test/medicationA
 import { createCourse, createDailySchedule, createRecord } from '../../test/medications';
 import { parseLocalTime, setTimeZone, timeZoneArbitrary } from '../../test/time';
 import { addDays, listDays } from '../calendar/day';
-import { toDateTimeKey, toInstant } from '../calendar/wallClock';
 import { getDiaryDate } from '../calendar/diaryTime';
+import { toDateTimeKey, toInstant } from '../calendar/wallClock';
 import { listDayDoseRows } from './doseRows';
 import { findNextDose, listDoses } from './doses';
 
