@@ -70,6 +70,14 @@ test.describe('sharing', () => {
     });
   }
 
+  test('a failure is still reported after leaving the section', async ({ app, page }) => {
+    const heldRoute = new Promise((resolve) => page.route('**/api/brief', resolve));
+    await app.tapButtons('Request AI brief', 'Agree and send');
+    await app.tapRadios('Numbers');
+    await (await heldRoute).abort();
+    await expect(app.findText('We could not connect')).toBeVisible();
+  });
+
   test('a double tap sends one request', async ({ app, page }) => {
     const requests = [];
     page.on('request', (request) => request.url().endsWith('/brief') && requests.push(request));

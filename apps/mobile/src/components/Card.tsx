@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -8,6 +8,7 @@ import { Divider, Row } from './Layout';
 import { Heading, Text } from './Text';
 
 interface CardProps extends ViewProps {
+  ref?: Ref<View>;
   title?: string;
   /** Removes the bottom padding, which the height of a final text button already provides. */
   endsWithTextButton?: boolean;

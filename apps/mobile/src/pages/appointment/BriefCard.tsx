@@ -7,14 +7,15 @@ import {
 } from '@quiltday/core/report/brief/describeBrief';
 import type { PeriodRecords } from '@quiltday/core/report/periodRecords';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { View } from 'react-native';
 import { BulletList } from '../../components/BulletList';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Caption, Heading, Text } from '../../components/Text';
-import { showToast } from '../../components/toasts';
+import { showErrorToast, showToast } from '../../components/toasts';
 import { useBriefCredit, usePrepareBrief, useRequestBrief } from '../../hooks/appointment';
 
 function ConsentSheet({
@@ -41,6 +42,7 @@ function ConsentSheet({
 
 export function BriefCard(): ReactNode {
   const navigation = useNavigation();
+  const cardRef = useRef<View>(null);
   const credit = useBriefCredit().data;
   const [pendingRecords, setPendingRecords] = useState<PeriodRecords | null>(null);
   const [failure, setFailure] = useState<BriefFailure | null>(null);
@@ -50,13 +52,18 @@ export function BriefCard(): ReactNode {
     setPendingRecords(result.kind === 'ready' ? result.records : null);
   });
   const request = useRequestBrief((result) => {
+    // A request takes up to 20 s, in which the person may have left this card.
+    if (cardRef.current === null || !navigation.isFocused()) {
+      if (result.kind === 'failed') showErrorToast(BRIEF_FAILURE_MESSAGES[result.reason]);
+      else showToast('Your brief is ready in Appointment.');
+      return;
+    }
     if (result.kind === 'failed') setFailure(result.reason);
-    else if (navigation.isFocused()) navigation.navigate('Brief', { id: result.brief.id });
-    else showToast('Your brief is ready in Appointment.');
+    else navigation.navigate('Brief', { id: result.brief.id });
   });
 
   return (
-    <Card title="AI brief">
+    <Card ref={cardRef} title="AI brief">
       <Caption>
         Your last {BRIEF_DAY_COUNT} days in a few sentences, for a clinician in a hurry. You will see what is
         sent first.
