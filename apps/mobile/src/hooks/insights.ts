@@ -10,6 +10,8 @@ export type { PatternCard, PatternsView } from '../actions/insights/loadPatterns
 
 export const usePatternsView = createReadHook('patternsView', loadPatternsView);
 export const useTodayInsights = createReadHook('todayInsights', loadTodayInsights, { priority: 'deferred' });
+/** The same read as `useTodayInsights`, without its cached result, which can lag behind a notification. */
+export const useCurrentInsights = createReadHook('currentInsights', loadTodayInsights);
 export const useAskFactors = createReadHook('askFactors', loadAskFactors);
 export const useAnswer = createReadHook(
   'answer',

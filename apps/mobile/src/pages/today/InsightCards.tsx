@@ -65,9 +65,8 @@ function OngoingFlareCard({
   );
 }
 
-export function InsightCards(): ReactNode {
-  const { date, slot } = useCurrentEntryKey();
-  const query = useTodayInsights(date, useTier());
+export function InsightCardList({ query }: { query: ReturnType<typeof useTodayInsights> }): ReactNode {
+  const { slot } = useCurrentEntryKey();
   return (
     <QueryView query={query} isOptional>
       {({ ongoingFlare, helpedOptions, pacingWarning, forecast }) => (
@@ -83,4 +82,9 @@ export function InsightCards(): ReactNode {
       )}
     </QueryView>
   );
+}
+
+export function InsightCards(): ReactNode {
+  const query = useTodayInsights(useToday(), useTier());
+  return <InsightCardList query={query} />;
 }
