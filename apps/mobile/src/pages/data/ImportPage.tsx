@@ -2,11 +2,10 @@ import type { Refusal } from '@quiltday/core/transfer/refusal';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import { usePickTextFile, useReadImportFile } from '../../hooks/transfer';
+import { FilePrompt } from './FilePrompt';
 import { ImportPreviewScreen } from './ImportPreviewScreen';
 
 export function ImportPage(): ReactNode {
@@ -24,18 +23,12 @@ export function ImportPage(): ReactNode {
 
   return (
     <StackScreen title="Import a diary">
-      <EmptyState message="Choose a CSV file from Visible, Bearable, Quiltday or your own spreadsheet. Nothing you have logged will be overwritten.">
-        <Button
-          label="Choose a file"
-          isBusy={pickFile.isPending || readFile.isPending}
-          onPress={pickFile.run}
-        />
-      </EmptyState>
-      {outcome?.kind === 'refused' && (
-        <Card>
-          <Notice tone="danger" text={outcome.message} />
-        </Card>
-      )}
+      <FilePrompt
+        message="Choose a CSV file from Visible, Bearable, Quiltday or your own spreadsheet. Nothing you have logged will be overwritten."
+        refusalMessage={outcome?.kind === 'refused' ? outcome.message : null}
+        isBusy={pickFile.isPending || readFile.isPending}
+        onChoose={pickFile.run}
+      />
       {outcome?.kind === 'question' && reading && (
         <Card title="One question first">
           <Text>{outcome.message}</Text>

@@ -1,8 +1,6 @@
 import type { Refusal } from '@quiltday/core/transfer/refusal';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StackScreen } from '../../components/StackScreen';
@@ -18,6 +16,7 @@ import {
   type RestoreResult,
 } from '../../hooks/transfer';
 import type { PageProps } from '../../types/routes';
+import { FilePrompt } from './FilePrompt';
 import { RestorePreviewCard } from './RestorePreviewCard';
 
 export function RestorePage({ navigation }: PageProps<'Restore'>): ReactNode {
@@ -84,18 +83,12 @@ export function RestorePage({ navigation }: PageProps<'Restore'>): ReactNode {
 
   return (
     <StackScreen title="Restore">
-      <EmptyState message="Choose a Quiltday backup file. You will see what it holds before anything changes.">
-        <Button
-          label="Choose a file"
-          isBusy={pickFile.isPending || previewFile.isPending}
-          onPress={pickFile.run}
-        />
-      </EmptyState>
-      {selection?.outcome.kind === 'refused' && (
-        <Card>
-          <Notice tone="danger" text={selection.outcome.message} />
-        </Card>
-      )}
+      <FilePrompt
+        message="Choose a Quiltday backup file. You will see what it holds before anything changes."
+        refusalMessage={selection?.outcome.kind === 'refused' ? selection.outcome.message : null}
+        isBusy={pickFile.isPending || previewFile.isPending}
+        onChoose={pickFile.run}
+      />
       {canUndo && (
         <Button
           variant="soft"
